@@ -1,0 +1,24 @@
+import { format } from 'node:util';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+setUpTests();
+
+// A console warning or error fails the test that caused it.
+let consoleMessages;
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const method of ['warn', 'error']) {
+    jest.spyOn(console, method).mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0)
+    throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);
+});
