@@ -1,18 +1,22 @@
 // Resamples irregular records to a columnar stream with one sample per timer-running second.
 import { SEC_PER_HOUR } from '../constants/time';
 
-const MAX_HOLD_SEC = 30;
+export const MAX_HOLD_SEC = 30;
+export const MAX_HR = 254;
+export const MAX_POWER_W = 2500;
+export const MAX_DISTANCE_M = 10_000_000;
+
 // Exceeds the 24 h activity limit, and bounds every loop when a timer interval spans years.
 const MAX_SAMPLE_COUNT = 25 * SEC_PER_HOUR;
 const SPEED_WINDOW_SEC = 10;
 
 // A value outside [minimum, maximum] is a missing sample. Values are rounded to 1 / precision.
 const COLUMNS = {
-  hr: { minimum: 1, maximum: 254, precision: 1 },
-  powerW: { minimum: 0, maximum: 2500, precision: 1 },
+  hr: { minimum: 1, maximum: MAX_HR, precision: 1 },
+  powerW: { minimum: 0, maximum: MAX_POWER_W, precision: 1 },
   speedMps: { minimum: 0, maximum: 60, precision: 1000 },
   altM: { minimum: -499, maximum: 9000, precision: 10 },
-  distanceM: { minimum: 0, maximum: 10_000_000, precision: 1, isCumulative: true },
+  distanceM: { minimum: 0, maximum: MAX_DISTANCE_M, precision: 1, isCumulative: true },
 };
 
 function listTimerSeconds(timerIntervals) {
@@ -34,6 +38,7 @@ function collectReadings(records, field) {
     const record = records[index];
     if (typeof record[field] !== 'number') continue;
     if (lastIndex < 0 || seconds[lastIndex] !== record.tSec) lastIndex += 1;
+    else if (Number.isNaN(record[field])) continue;
     seconds[lastIndex] = record.tSec;
     values[lastIndex] = record[field];
   }
@@ -89,7 +94,8 @@ function differentiateDistance(distanceM) {
   return discardEmptyColumn(speedMps);
 }
 
-function sortRecords(records) {
+/** Returns `records` in time order, without a copy when they already are. */
+export function sortRecords(records) {
   const isSorted = records.every((record, index) => index === 0 || records[index - 1].tSec <= record.tSec);
   return isSorted ? records : [...records].sort((first, second) => first.tSec - second.tSec);
 }
@@ -98,7 +104,8 @@ function sortRecords(records) {
  * Returns `{ tSec, hr, powerW, speedMps, altM, distanceM }`, or null when no column has data.
  *
  * `records` are `{ tSec, hr, powerW, speedMps, altM, distanceM }` in any order, where `tSec` is whole
- * seconds since the start and every other field is optional. Each column is resampled on its own.
+ * seconds since the start and every other field is optional. Each column is resampled on its own:
+ * an absent field continues the previous reading, and NaN ends it.
  * `timerIntervals` are `{ startSec, endSec }` in ascending order; `endSec` is exclusive.
  * When only one of speed and distance is recorded, the other is derived from it.
  */
