@@ -18,6 +18,8 @@ const PAGE_SIZE = 1000;
 const NO_LIMIT = 0;
 // HKAuthorizationRequestStatus.unnecessary: the sheet has been shown for every type.
 const REQUEST_UNNECESSARY = 2;
+// The library's errors have no code. These are its messages for an anchor that does not decode.
+const INVALID_ANCHOR_PATTERN = /Invalid base64 string|Error recreating/;
 
 /** `library` is the @kingstinct/react-native-healthkit module. */
 export function createHealthKitSource(library) {
@@ -81,6 +83,15 @@ export function createHealthKitSource(library) {
     return { ...page, samples: convertSamples(type, [...samples, ...newestSamples]) };
   }
 
+  async function readTypePageOrRestart(type, filter, anchor) {
+    try {
+      return await readTypePage(type, filter, anchor);
+    } catch (error) {
+      if (!INVALID_ANCHOR_PATTERN.test(error.message)) throw error;
+      return readTypePage(type, filter, undefined);
+    }
+  }
+
   async function readSince(date, { cursor = null } = {}) {
     const filter = { date: { startDate: getStartOfDate(date) } };
     const [seriesTypes, recoveryTypes] = await Promise.all([
@@ -89,7 +100,9 @@ export function createHealthKitSource(library) {
     ]);
     const anchors = getTypeStates(cursor, { workoutType: WORKOUT_TYPE, seriesTypes });
     const typePages = await Promise.all(
-      [...Object.keys(SAMPLE_TYPES), WORKOUT_TYPE].map((type) => readTypePage(type, filter, anchors[type])),
+      [...Object.keys(SAMPLE_TYPES), WORKOUT_TYPE].map((type) =>
+        readTypePageOrRestart(type, filter, anchors[type]),
+      ),
     );
     return mergeTypePages(typePages, { seriesTypes, hasRecoveryAccess: recoveryTypes.length > 0 });
   }
