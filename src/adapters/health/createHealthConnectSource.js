@@ -80,14 +80,13 @@ export function createHealthConnectSource(library) {
     if (changes.changesTokenExpired) return readFirstPage(type, date);
 
     const deletedIds = changes.deletionChanges.map(({ recordId }) => recordId);
-    const records = changes.upsertionChanges.map(({ record }) => record);
+    const records = changes.upsertionChanges
+      .map(({ record }) => record)
+      .filter(({ metadata }) => !deletedIds.includes(metadata.id));
     // An edited sleep session can have fewer intervals than before, so its stored samples are removed first.
     const editedIds = type === WORKOUT_TYPE ? [] : records.map(({ metadata }) => metadata.id);
     return {
-      ...convertRecords(
-        type,
-        records.filter(({ metadata }) => !deletedIds.includes(metadata.id)),
-      ),
+      ...convertRecords(type, records),
       deletedRecordIds: [...deletedIds, ...editedIds],
       state: { changesToken: changes.nextChangesToken },
       hasMore: changes.hasMore,
