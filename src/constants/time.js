@@ -7,3 +7,4 @@ export const DAYS_PER_WEEK = 7;
 
 /** The first valid activity date, and the `effectiveFrom` of a threshold that applies from the start. */
 export const EARLIEST_DATE = '2000-01-01';
+export const LATEST_DATE = '9999-12-31';

@@ -1,0 +1,25 @@
+import { UserFacingError } from '../utils/UserFacingError';
+import { INITIAL_SCHEMA } from './schema';
+
+// MIGRATIONS[n] upgrades schema version n to n + 1.
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** Identifies a Formline database in the SQLite file header: "FMLN" in ASCII. */
+export const APPLICATION_ID = 0x464d4c4e;
+
+/** Upgrades the schema to SCHEMA_VERSION inside `transaction`. */
+export async function migrateSchema(transaction) {
+  const { user_version: storedVersion } = await transaction.getFirstAsync('PRAGMA user_version');
+  if (storedVersion === SCHEMA_VERSION) return;
+  if (storedVersion > SCHEMA_VERSION) {
+    throw new UserFacingError(
+      'This data was saved by a newer version of Formline. Update the app to open it.',
+    );
+  }
+  for (const migration of MIGRATIONS.slice(storedVersion)) await transaction.execAsync(migration);
+  await transaction.execAsync(
+    `PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${SCHEMA_VERSION}`,
+  );
+}
