@@ -2,16 +2,9 @@ import { Pressable, StyleSheet, Text } from 'react-native';
 
 /** Creates the date picker adapter for Android, which has one dialog for a date and one for a time. */
 export function createAndroidDatePicker(DateTimePickerAndroid) {
-  function DateTimeInput({
-    value,
-    mode,
-    minimumDate,
-    maximumDate,
-    onChange,
-    accessibilityLabel,
-    displayText,
-    textStyle,
-  }) {
+  function DateTimeInput({ accessibilityLabel, displayText, textStyle, ...dialogProps }) {
+    const { value, mode, minimumDate, maximumDate, onChange } = dialogProps;
+
     function openTimeDialog(pickedDate) {
       DateTimePickerAndroid.open({
         mode: 'time',

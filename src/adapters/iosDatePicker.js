@@ -2,28 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 /** Creates the date picker adapter for iOS: the system's compact picker, which draws its own value. */
 export function createIosDatePicker(DateTimePicker) {
-  function DateTimeInput({
-    value,
-    mode,
-    minimumDate,
-    maximumDate,
-    onChange,
-    accessibilityLabel,
-    colorScheme,
-    accentColor,
-  }) {
+  function DateTimeInput({ onChange, colorScheme, displayText, textStyle, ...pickerProps }) {
     return (
       <View style={styles.container}>
         <DateTimePicker
+          {...pickerProps}
           display="compact"
-          mode={mode}
-          value={value}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
           onValueChange={(event, date) => onChange(date)}
-          accessibilityLabel={accessibilityLabel}
           themeVariant={colorScheme}
-          accentColor={accentColor}
         />
       </View>
     );
