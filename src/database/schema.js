@@ -113,6 +113,16 @@ CREATE TABLE HealthSample (
 ) WITHOUT ROWID;
 CREATE INDEX HealthSampleByEnd ON HealthSample (endAt);
 
+CREATE TABLE HealthWorkout (
+  key TEXT PRIMARY KEY,
+  workout TEXT NOT NULL,
+  lastImport TEXT NOT NULL,
+  queuedAt TEXT NOT NULL,
+  nextReadAt TEXT,
+  retryUntilAt TEXT NOT NULL,
+  failureCount INTEGER NOT NULL
+) WITHOUT ROWID;
+
 CREATE TABLE HealthTombstone (
   externalKey TEXT PRIMARY KEY
 ) WITHOUT ROWID;

@@ -64,7 +64,7 @@ function buildActivityRow(plainActivity, summary) {
 }
 
 async function insertScoredActivity(transaction, row, { stream, laps }, summary) {
-  const activity = { ...row, id: await allocateId(transaction), tss: 0, tssSource: 'rpe' };
+  const activity = { ...row, id: row.id ?? (await allocateId(transaction)), tss: 0, tssSource: 'rpe' };
   await insertActivity(transaction, activity);
   await insertLaps(transaction, activity.id, laps);
   if (stream) {
@@ -77,6 +77,7 @@ async function insertScoredActivity(transaction, row, { stream, laps }, summary)
 
 /**
  * Analyses, deduplicates and stores `plainActivity`, and marks the load stale from its date.
+ * An `id` is given only when a health workout is stored again with newer data.
  * Resolves `{ status, activity, match }`, where `activity` is the stored row that is kept:
  * - 'saved': it is new. A manual entry is always saved, because its form has asked about a match.
  * - 'replaced': it is richer than the stored `match`, which was removed.

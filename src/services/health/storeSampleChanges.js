@@ -1,0 +1,35 @@
+import { MS_PER_SEC, SEC_PER_HOUR } from '../../constants/time';
+import { deleteHealthSamples, writeHealthSamples } from '../../database/healthSampleRepository';
+import { findEarliestDate, getStartOfDate, toLocalDate } from '../../utils/dates';
+import { markWellnessStale } from '../derived/staleDates';
+
+const MAX_SLEEP_MS = 24 * SEC_PER_HOUR * MS_PER_SEC;
+// Any app can write to the health store. A value outside these bounds is an error, not a measurement.
+const VALUE_RANGES = { hrvSdnn: [1, 500], hrvRmssd: [1, 500], restingHr: [20, 150], weight: [30, 200] };
+
+function isPlausibleSample({ metric, startAt, endAt, value }) {
+  if (metric === 'sleep') return endAt > startAt && Date.parse(endAt) - Date.parse(startAt) <= MAX_SLEEP_MS;
+  const [minimum, maximum] = VALUE_RANGES[metric];
+  return value >= minimum && value <= maximum;
+}
+
+/**
+ * Applies a page's deletions, then its new and edited samples that end on or after `sinceDate`, and marks
+ * wellness stale from the earliest affected date. Resolves the keys of the samples that were written.
+ */
+export async function storeSampleChanges(transaction, { samples, deletedRecordIds }, sinceDate) {
+  const sinceAt = getStartOfDate(sinceDate).toISOString();
+  const validSamples = samples.filter((sample) => sample.endAt >= sinceAt && isPlausibleSample(sample));
+  // An edit can move a sample to another date or make it implausible, so its old row is deleted too.
+  const removedSamples = await deleteHealthSamples(transaction, [
+    ...deletedRecordIds,
+    ...samples.map(({ key }) => key),
+  ]);
+  await writeHealthSamples(transaction, validSamples);
+
+  const staleDate = findEarliestDate(
+    ...[...removedSamples, ...validSamples].map(({ startAt }) => toLocalDate(startAt)),
+  );
+  if (staleDate) await markWellnessStale(transaction, staleDate);
+  return validSamples.map(({ key }) => key);
+}
