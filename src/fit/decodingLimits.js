@@ -2,14 +2,17 @@
 // file size. These limits admit 24 h of one-second records with hrv and gps_metadata messages.
 import { iterateDefinitions, iterateParts } from './fileStructure';
 
-const MAX_PART_COUNT = 1000;
-const MAX_MESSAGE_COUNT = 600_000;
-const MAX_VALUE_COUNT = 5_000_000;
-const MAX_SESSION_COUNT = 200;
-const MAX_LAP_COUNT = 5000;
+const LIMITS = {
+  partCount: 1000,
+  messageCount: 600_000,
+  valueCount: 5_000_000,
+  sessionCount: 200,
+  lapCount: 5000,
+  strapByteCount: 1_000_000,
+};
+const COUNT_NAMES = Object.keys(LIMITS);
 
-const SESSION_MESSAGE_NUMBER = 18;
-const LAP_MESSAGE_NUMBER = 19;
+const MESSAGE_NUMBERS = { session: 18, lap: 19, hr: 132 };
 const MIN_MANUFACTURER_MESSAGE_NUMBER = 0xff00;
 const BYTES_PER_VALUE = 4;
 
@@ -19,21 +22,27 @@ function countValues({ messageNumber, fields }) {
   return fields.reduce((total, { size }) => total + (Math.ceil(size / BYTES_PER_VALUE) || 1), 0);
 }
 
+function addDefinitionCounts(counts, definition) {
+  const { messageNumber, messageCount, fields, dataSize } = definition;
+  // The definition itself counts as one more message.
+  counts.messageCount += messageCount + 1;
+  counts.valueCount += messageCount * countValues(definition) + fields.length;
+  if (messageNumber === MESSAGE_NUMBERS.session) counts.sessionCount += messageCount;
+  if (messageNumber === MESSAGE_NUMBERS.lap) counts.lapCount += messageCount;
+  if (messageNumber === MESSAGE_NUMBERS.hr) counts.strapByteCount += messageCount * dataSize;
+}
+
 /** Returns whether decoding `bytes` would exceed a limit. Reads only message headers and definitions. */
 export function exceedsDecodingLimits(bytes) {
-  const counts = { parts: 0, messages: 0, values: 0, sessions: 0, laps: 0 };
+  const counts = Object.fromEntries(COUNT_NAMES.map((name) => [name, 0]));
+  const isOverLimit = (name) => counts[name] > LIMITS[name];
   for (const part of iterateParts(bytes)) {
-    counts.parts += 1;
-    if (counts.parts > MAX_PART_COUNT) return true;
-    for (const definition of iterateDefinitions(bytes, part)) {
-      const { messageNumber, messageCount, fields } = definition;
-      // The definition counts as one more message.
-      counts.messages += messageCount + 1;
-      counts.values += messageCount * countValues(definition) + fields.length;
-      if (messageNumber === SESSION_MESSAGE_NUMBER) counts.sessions += messageCount;
-      if (messageNumber === LAP_MESSAGE_NUMBER) counts.laps += messageCount;
-      if (counts.messages > MAX_MESSAGE_COUNT || counts.values > MAX_VALUE_COUNT) return true;
+    counts.partCount += 1;
+    if (isOverLimit('partCount')) return true;
+    for (const definition of iterateDefinitions(bytes, part, LIMITS.messageCount)) {
+      addDefinitionCounts(counts, definition);
+      if (COUNT_NAMES.some(isOverLimit)) return true;
     }
   }
-  return counts.sessions > MAX_SESSION_COUNT || counts.laps > MAX_LAP_COUNT;
+  return false;
 }

@@ -61,9 +61,10 @@ function readDefinition(bytes, offset) {
 
 /**
  * Yields each definition of `part` with its final `messageCount`, the number of data messages that
- * use it. Stops at a message with no definition, which the parser rejects.
+ * use it. Stops at a message with no definition, which the parser rejects, and at a definition whose
+ * count has reached `maxMessageCount`.
  */
-export function* iterateDefinitions(bytes, { start, end }) {
+export function* iterateDefinitions(bytes, { start, end }, maxMessageCount) {
   const definitions = [];
   let offset = start;
   while (offset < end) {
@@ -75,7 +76,7 @@ export function* iterateDefinitions(bytes, { start, end }) {
       if (definition) yield definition;
       definitions[localNumber] = readDefinition(bytes, offset);
       offset = definitions[localNumber].end;
-    } else if (definition) {
+    } else if (definition && definition.messageCount < maxMessageCount) {
       definition.messageCount += 1;
       offset += 1 + definition.dataSize - (isCompressed ? definition.timestampSize : 0);
     } else {

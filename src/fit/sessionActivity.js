@@ -19,6 +19,7 @@ const EQUIPMENT_SPORTS = new Map([
   ['indoor_running', 'run'],
 ]);
 const INDOOR_SUB_SPORT_PATTERN = /^(indoor_|(treadmill|spin|virtual_activity|elliptical|stair_climbing)$)/;
+const MAX_LAP_TO_SESSION_RATIO = 1.05;
 const MIN_FTP_W = 50;
 const MAX_FTP_W = 600;
 // `workout_rpe` is RPE × 10. A value below 10 comes from an app that does not scale it.
@@ -46,10 +47,11 @@ function readRecordedFtp({ session, part }) {
 }
 
 /** A lap belongs to the session that contains its midpoint, since its start may be a second early. */
-function readLaps({ part, range }) {
+function readLaps({ part, range }, sessionMovingSec) {
+  const maxLapSec = sessionMovingSec * MAX_LAP_TO_SESSION_RATIO;
   return part.laps.flatMap((lap) => {
     const movingSec = Math.round(
-      readPositiveNumber(lap.total_timer_time) ?? readPositiveNumber(lap.total_elapsed_time),
+      readPositiveNumber(lap.total_timer_time ?? lap.total_elapsed_time, maxLapSec),
     );
     const midpointSec = readUnixSec(lap.start_time) + movingSec / 2;
     const isInSession =
@@ -71,8 +73,8 @@ function measureStreamDistance(stream) {
 
 /** Returns the activity of an entry of `listSessions`, without `externalKey`, or throws a UserFacingError. */
 export function convertSession(entry, { strapHrBySecond, now }) {
-  const { session, range } = entry;
-  const start = new Date(range.startSec * MS_PER_SEC);
+  const { session, startSec } = entry;
+  const start = new Date(startSec * MS_PER_SEC);
   if (start < new Date(EARLIEST_DATE) || start > now)
     throw new UserFacingError(FIT_ERROR_MESSAGES.invalidStart);
 
@@ -94,7 +96,7 @@ export function convertSession(entry, { strapHrBySecond, now }) {
     notes: '',
     // Without a power meter, the device's FTP is a factory default.
     recordedFtpW: sport === 'ride' && stream?.powerW ? readRecordedFtp(entry) : null,
-    laps: readLaps(entry),
+    laps: readLaps(entry, movingSec),
     stream,
   };
 }

@@ -1,6 +1,6 @@
 // Intervals are `{ startSec, endSec }` in seconds since the session's start; `endSec` is exclusive.
 import { MAX_HOLD_SEC } from '../metrics/stream';
-import { sumValues } from '../utils/numbers';
+import { clampValue, sumValues } from '../utils/numbers';
 import { readUnixSec } from './fieldValues';
 
 /** Returns `{ tSec, isRunning }` for each timer start and `stop*` event in `sessionRange`, in file order. */
@@ -32,14 +32,21 @@ export function listRunningIntervals(timerEvents, endSec) {
     .sort((first, second) => first.startSec - second.startSec);
 }
 
-/** Returns the intervals in which `records` are at most `maxGapSec` apart, each with its last record's hold. */
+/**
+ * Returns the intervals in which `records` are at most `maxGapSec` apart. The last record of each lasts
+ * as long as the one before it.
+ */
 export function listRecordedIntervals(records, maxGapSec) {
   const intervals = [];
   let startIndex = 0;
   for (let index = 0; index < records.length; index += 1) {
     const { tSec } = records[index];
     if (index + 1 < records.length && records[index + 1].tSec - tSec <= maxGapSec) continue;
-    intervals.push({ startSec: records[startIndex].tSec, endSec: tSec + MAX_HOLD_SEC });
+    const spacingSec = tSec - records[Math.max(index - 1, startIndex)].tSec;
+    intervals.push({
+      startSec: records[startIndex].tSec,
+      endSec: tSec + clampValue(spacingSec, 1, MAX_HOLD_SEC),
+    });
     startIndex = index + 1;
   }
   return intervals;

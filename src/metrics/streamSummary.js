@@ -5,6 +5,8 @@ import { computeNormalizedPower } from './normalizedPower';
 const JOULES_PER_KJ = 1000;
 // A change of altitude below this is sensor noise.
 const MIN_CLIMB_M = 3;
+// A rise above this between two samples is a calibration, a first position fix or a lift.
+const MAX_CLIMB_STEP_M = 50;
 
 /** Returns the dense histogram, sum, mean and maximum of an integer column, or null without samples. */
 function summarizeColumn(column) {
@@ -32,7 +34,7 @@ function computeElevationGain(altM) {
     if (altM[index] === null) continue;
     referenceM ??= altM[index];
     const changeM = altM[index] - referenceM;
-    if (changeM >= MIN_CLIMB_M) gainM += changeM;
+    if (changeM >= MIN_CLIMB_M && changeM <= MAX_CLIMB_STEP_M) gainM += changeM;
     if (changeM >= MIN_CLIMB_M || changeM <= -MIN_CLIMB_M) referenceM = altM[index];
   }
   return gainM;
