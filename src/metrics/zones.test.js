@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sumValues } from '../utils/numbers';
 import { computeZoneSeconds, findZone, scaleToTotal } from './zones';
 

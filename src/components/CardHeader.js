@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** An icon and a title in capitals, with a `detail` text or `children` at the trailing edge. */
+export function CardHeader({ icon, title, detail, hasChevron = false, children }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.group}>
+        <Icon name={icon} size={15} color="tint" />
+        <AppText role="heading" variant="overline" color="tint" style={styles.text}>
+          {title}
+        </AppText>
+      </View>
+      <View style={styles.group}>
+        {Boolean(detail) && (
+          <AppText variant="caption" color="onSurfaceTertiary" style={styles.text}>
+            {detail}
+          </AppText>
+        )}
+        {children}
+        {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceTertiary" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  text: { flexShrink: 1 },
+});

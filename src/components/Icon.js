@@ -1,0 +1,20 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { SPORTS } from '../constants/sports';
+import { useColor } from '../theme/ThemeContext';
+
+export const ICON_FONT_FILES = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+
+/** A decorative glyph. `name` is an Ionicons name or a key of SPORTS. */
+export function Icon({ name, size = 20, color = 'onSurfaceSecondary', style }) {
+  const IconSet = name in SPORTS ? MaterialCommunityIcons : Ionicons;
+  return (
+    <IconSet
+      name={SPORTS[name]?.icon ?? name}
+      size={size}
+      color={useColor(color)}
+      style={style}
+      aria-hidden
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../AppText';
+
+/** A label above `children`, with the `error` message below them, or else the `hint`. */
+export function Field({ label, hint, error, children }) {
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" color="onSurfaceSecondary">
+        {label}
+      </AppText>
+      {children}
+      {Boolean(error) && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="statusError">
+          {error}
+        </AppText>
+      )}
+      {Boolean(hint) && !error && (
+        <AppText variant="caption" color="onSurfaceTertiary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});

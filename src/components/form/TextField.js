@@ -1,0 +1,25 @@
+import { useController } from 'react-hook-form';
+import { Field } from './Field';
+import { Input } from './Input';
+
+/** A labelled Input bound to the field `name` of a react-hook-form `control`. Its value is a string. */
+export function TextField({ control, name, label, hint, ...inputProps }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        accessibilityHint={inputProps.unit}
+        value={value}
+        hasError={Boolean(error)}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
+import { useProfile } from '../hooks/useProfile';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { useTheme } from '../theme/ThemeContext';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function createNavigationTheme({ scheme, colors }) {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.tint,
+      background: colors.surface,
+      card: colors.surfaceContainer,
+      text: colors.onSurface,
+      border: colors.outline,
+    },
+  };
+}
+
+/** Shows onboarding until a profile exists, and the tabs with their pushed screens after that. */
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { data: profile, error } = useProfile();
+  useForegroundRefresh();
+
+  if (error) throw error;
+  if (profile === undefined) return null;
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {profile ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
