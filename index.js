@@ -1,0 +1,24 @@
+import * as HealthKit from '@kingstinct/react-native-healthkit';
+import { registerRootComponent } from 'expo';
+import * as SQLite from 'expo-sqlite';
+import { Platform } from 'react-native';
+import * as HealthConnect from 'react-native-health-connect';
+
+import { App } from './App';
+import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
+import { createDatabaseFile } from './src/adapters/databaseFile';
+import { createHealthConnectSource } from './src/adapters/health/createHealthConnectSource';
+import { createHealthKitSource } from './src/adapters/health/createHealthKitSource';
+
+const adapters = {
+  ...createDeviceAdapters(),
+  databaseFile: createDatabaseFile(SQLite),
+  healthSource:
+    Platform.OS === 'ios' ? createHealthKitSource(HealthKit) : createHealthConnectSource(HealthConnect),
+};
+
+function Root() {
+  return <App adapters={adapters} />;
+}
+
+registerRootComponent(Root);
