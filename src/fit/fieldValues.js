@@ -12,6 +12,10 @@ export function readUnixSec(timestamp) {
   return timestamp instanceof Date ? timestamp.getTime() / MS_PER_SEC : NaN;
 }
 
+export function isInRange(unixSec, { startSec, endSec }) {
+  return unixSec >= startSec && unixSec < endSec;
+}
+
 export function readHr(value) {
   return Math.round(readPositiveNumber(value, MAX_HR)) || null;
 }

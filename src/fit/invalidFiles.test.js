@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildFitFile } from '../../test/fit/buildFitFile';
 import { appendDeveloperPower, buildStrapPart } from '../../test/fit/deviceFixtures';
 import { parseBytes, parseFixture } from '../../test/fit/parseFixture';
@@ -85,7 +85,7 @@ describe('damaged copies', () => {
     legs,
   });
   const parts = [
-    appendDeveloperPower(brick, { name: 'Power', powerW: 250, durationSec: 3 }),
+    appendDeveloperPower(brick, { name: 'Power', getPowerW: () => 250, durationSec: 3 }),
     buildStrapPart(30, () => 140),
   ];
   const file = concatenateBytes(...parts);

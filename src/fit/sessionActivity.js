@@ -2,7 +2,7 @@
 import { EARLIEST_DATE, MS_PER_SEC } from '../constants/time';
 import { UserFacingError } from '../utils/UserFacingError';
 import { FIT_ERROR_MESSAGES } from './errorMessages';
-import { readDistance, readHr, readPositiveNumber, readPower, readUnixSec } from './fieldValues';
+import { isInRange, readDistance, readHr, readPositiveNumber, readPower, readUnixSec } from './fieldValues';
 import { readSessionTiming } from './sessionTiming';
 
 const SPORTS = new Map([
@@ -54,8 +54,7 @@ function readLaps({ part, range }, sessionMovingSec) {
       readPositiveNumber(lap.total_timer_time ?? lap.total_elapsed_time, maxLapSec),
     );
     const midpointSec = readUnixSec(lap.start_time) + movingSec / 2;
-    const isInSession =
-      part.sessions.length === 1 || (midpointSec >= range.startSec && midpointSec < range.endSec);
+    const isInSession = part.sessions.length === 1 || isInRange(midpointSec, range);
     if (movingSec === 0 || !isInSession) return [];
     return {
       movingSec,

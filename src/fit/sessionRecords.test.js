@@ -17,16 +17,27 @@ describe('record fields', () => {
 
   test.each(['Power', 'RP_Power'])('the developer field %s is power', async (name) => {
     const run = buildFitFile({ sport: 'run', durationSec: 60, hr: 150 });
-    const stream = await parseStream(appendDeveloperPower(run, { name, powerW: 280, durationSec: 60 }));
+    const stream = await parseStream(
+      appendDeveloperPower(run, { name, getPowerW: () => 280, durationSec: 60 }),
+    );
     expect(stream.powerW).toEqual(Array(60).fill(280));
   });
 
   test('native power takes precedence over developer power', async () => {
     const ride = buildFitFile({ durationSec: 60, powerW: 200 });
     const stream = await parseStream(
-      appendDeveloperPower(ride, { name: 'Power', powerW: 20, durationSec: 60 }),
+      appendDeveloperPower(ride, { name: 'Power', getPowerW: () => 20, durationSec: 60 }),
     );
     expect(stream.powerW).toEqual(Array(60).fill(200));
+  });
+
+  test('developer power that is nearly always 0 W is no power', async () => {
+    const ride = buildFitFile({ durationSec: 60, hr: 140 });
+    const getPowerW = (second) => (second < 3 ? 250 : 0);
+    const stream = await parseStream(
+      appendDeveloperPower(ride, { name: 'Power', getPowerW, durationSec: 60 }),
+    );
+    expect(stream.powerW).toBeNull();
   });
 
   test('a power dropout is missing and does not prolong the last value', async () => {

@@ -60,9 +60,10 @@ export function readSessionTiming({ session, part, range }, strapHrBySecond) {
     runningIntervals,
     listRecordedIntervals(records, MAX_RECORD_GAP_SEC),
   );
+  const hasValidElapsedTime = elapsedSec >= SEC_PER_MIN && elapsedSec <= MAX_MOVING_SEC;
   return {
     movingSec,
-    durationSec: Math.round(readPositiveNumber(elapsedSec, MAX_MOVING_SEC) ?? movingSec),
+    durationSec: hasValidElapsedTime ? Math.round(elapsedSec) : movingSec,
     stream: buildStream({ records, timerIntervals }),
   };
 }

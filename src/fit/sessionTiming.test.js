@@ -15,6 +15,7 @@ describe('movingSec and durationSec', () => {
     ['count records when timer time is over 5% above elapsed time', { timerSec: 1700 }, 600, 1600],
     ['keep a timer time that is under 5% above elapsed time', { timerSec: 1650 }, 1650, 1600],
     ['are equal when elapsed time is absent', { elapsedSec: null }, 600, 600],
+    ['are equal when elapsed time is 1 s', { elapsedSec: 1 }, 600, 600],
     ['are equal when elapsed time is 27 days', { elapsedSec: 27 * 86_400 }, 600, 600],
   ])('%s', async (_, session, movingSec, durationSec) => {
     expect(await parseFixture({ pauses: [PAUSE], session })).toMatchObject({ movingSec, durationSec });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildTestStream } from '../../test/fit/buildTestStream';
 import { computeMean, sumValues } from '../utils/numbers';
 import { findBestEfforts, POWER_DURATIONS_SEC } from './bestEfforts';

@@ -48,8 +48,8 @@ export function buildStrapPart(durationSec, getHr) {
   return encoder.close();
 }
 
-/** Appends one record a second whose developer field `name` has the value `powerW`. */
-export function appendDeveloperPower(file, { name, powerW, durationSec }) {
+/** Appends one record a second whose developer field `name` has the value `getPowerW(second)`. */
+export function appendDeveloperPower(file, { name, getPowerW, durationSec }) {
   const encoder = new FitEncoder();
   const description = { developerIndex: 0, fieldNumber: 0, baseType: FitBaseType.Uint16, name };
   writeMessage(encoder, FIELD_DESCRIPTION_PROFILE, description);
@@ -60,7 +60,7 @@ export function appendDeveloperPower(file, { name, powerW, durationSec }) {
     listSeconds(durationSec).flatMap((second) => [
       0,
       ...encodeInteger(START_TIMESTAMP + second, 4),
-      ...encodeInteger(powerW, 2),
+      ...encodeInteger(getPowerW(second), 2),
     ]),
   );
 }
