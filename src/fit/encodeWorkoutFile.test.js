@@ -65,38 +65,35 @@ describe('encodeWorkoutFile', () => {
     ]);
   });
 
-  test('offsets a power target by 1000', () => {
-    expect(decodeStep({ kind: 'power', low: 227.5, high: 263 })).toMatchObject({
-      targetType: 'power',
-      targetPowerZone: 0,
-      customTargetPowerLow: 1228,
-      customTargetPowerHigh: 1263,
-    });
-  });
-
-  test('writes a lower bound of 0 W as 1 W, since 1000 is a percentage', () => {
-    expect(decodeStep({ kind: 'power', low: 0, high: 140 }).customTargetPowerLow).toBe(1001);
-  });
-
-  test('offsets a heart-rate target by 100', () => {
-    expect(decodeStep({ kind: 'hr', low: 138, high: 151 })).toMatchObject({
-      targetType: 'heartRate',
-      targetHrZone: 0,
-      customTargetHeartRateLow: 238,
-      customTargetHeartRateHigh: 251,
-    });
-  });
-
-  test('writes a speed target in m/s', () => {
-    expect(decodeStep({ kind: 'speed', low: 3.1, high: 3.3333 })).toMatchObject({
-      targetType: 'speed',
-      customTargetSpeedLow: 3.1,
-      customTargetSpeedHigh: 3.333,
-    });
-  });
-
-  test('writes a null target as open', () => {
-    expect(decodeStep(null).targetType).toBe('open');
+  test.each([
+    [
+      'power, offset by 1000',
+      { kind: 'power', low: 227.5, high: 263 },
+      { targetType: 'power', targetPowerZone: 0, customTargetPowerLow: 1228, customTargetPowerHigh: 1263 },
+    ],
+    [
+      '0 W as 1 W, since 1000 is a percentage',
+      { kind: 'power', low: 0, high: 140 },
+      { customTargetPowerLow: 1001 },
+    ],
+    [
+      'heart rate, offset by 100',
+      { kind: 'hr', low: 138, high: 151 },
+      {
+        targetType: 'heartRate',
+        targetHrZone: 0,
+        customTargetHeartRateLow: 238,
+        customTargetHeartRateHigh: 251,
+      },
+    ],
+    [
+      'speed in m/s',
+      { kind: 'speed', low: 3.1, high: 3.3333 },
+      { targetType: 'speed', customTargetSpeedLow: 3.1, customTargetSpeedHigh: 3.333 },
+    ],
+    ['null as open', null, { targetType: 'open' }],
+  ])('writes a target of %s', (_, target, expectedFields) => {
+    expect(decodeStep(target)).toMatchObject(expectedFields);
   });
 
   test('truncates a name to 60 characters', () => {

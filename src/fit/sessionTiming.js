@@ -24,6 +24,12 @@ function readDeclaredDurations(session) {
   return { elapsedSec, timerSec: readPositiveNumber(session.total_timer_time, maxTimerSec) };
 }
 
+/** Some apps write timer time as elapsed time, so the last record may be later than `declaredEndSec`. */
+function extendToLastRecord(declaredEndSec, records) {
+  const lastRecordSec = records.at(-1)?.tSec ?? 0;
+  return lastRecordSec > declaredEndSec ? lastRecordSec + 1 : declaredEndSec;
+}
+
 /** Events that cover less than half of `timerSec` lack a start event, and are ignored. */
 function chooseRunningIntervals(timerEvents, endSec, timerSec) {
   const intervals = listRunningIntervals(timerEvents, endSec);
@@ -42,12 +48,8 @@ export function readSessionTiming({ session, part, range }, strapHrBySecond) {
   const { elapsedSec, timerSec } = readDeclaredDurations(session);
   const deviceRecords = readSessionRecords(part.records, range);
   const timerEvents = readTimerEvents(part.events, range);
-  // Some apps write timer time as elapsed time, so the last record may be later than the declared end.
   const declaredEndSec = Math.round(elapsedSec ?? timerSec ?? timerEvents.at(-1)?.tSec ?? 0);
-  const endSec = Math.min(
-    Math.max(declaredEndSec, deviceRecords.at(-1)?.tSec ?? 0),
-    range.endSec - range.startSec,
-  );
+  const endSec = Math.min(extendToLastRecord(declaredEndSec, deviceRecords), range.endSec - range.startSec);
   const runningIntervals = chooseRunningIntervals(timerEvents, endSec, timerSec);
   const strapRange = { startSec: range.startSec, endSec: range.startSec + endSec };
   const records = mergeStrapHeartRate(deviceRecords, strapHrBySecond, strapRange);
