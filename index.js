@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import * as SQLite from 'expo-sqlite';
 import { Platform } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
 import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
@@ -18,7 +19,11 @@ const adapters = {
 };
 
 function Root() {
-  return <App adapters={adapters} />;
+  return (
+    <SafeAreaProvider>
+      <App adapters={adapters} />
+    </SafeAreaProvider>
+  );
 }
 
 registerRootComponent(Root);
