@@ -130,7 +130,7 @@ function applyLegDefaults(leg) {
 }
 
 /** Returns a FitEncoder that holds a file_id message. `fileType` is a key of FILE_TYPES. */
-export function createFitEncoder(fileType = 'activity', serialNumber = 1) {
+function createFitEncoder(fileType, serialNumber = 1) {
   const encoder = new FitEncoder();
   const fileId = { type: FILE_TYPES[fileType], manufacturer: DEVELOPMENT_MANUFACTURER, serialNumber };
   writeMessage(encoder, FILE_ID_PROFILE, fileId);
