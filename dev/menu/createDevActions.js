@@ -1,0 +1,41 @@
+import { storeActivity } from '../../src/services/activities/storeActivity';
+import { refreshDerivedData, runEdit } from '../../src/services/derived/updateDerivedData';
+import { requestHealthPermission } from '../../src/services/health/healthStatus';
+import { syncHealthData } from '../../src/services/health/syncHealthData';
+import { createProfile } from '../../src/services/profile';
+import { loadSampleAthlete } from '../sample/loadSampleAthlete';
+
+/** The actions of the menu and of browser tests. Each takes one JSON argument and then refreshes the screens. */
+export function createDevActions({ environment, context, queryClient }) {
+  const actions = {
+    createProfile: (answers) => createProfile(context, answers),
+
+    addActivities: (activities) =>
+      runEdit(context, async (transaction) => {
+        for (const activity of activities) await storeActivity(transaction, activity);
+      }),
+
+    async loadSampleAthlete(options) {
+      await loadSampleAthlete(context, options);
+      await actions.setHealthState({ healthState: 'granted' });
+    },
+
+    async setNow(instant) {
+      await environment.changeSettings({ clockOffsetMs: new Date(instant).getTime() - Date.now() });
+      await refreshDerivedData(context);
+    },
+
+    /** Applies `healthState` or `includesWorkouts`, and syncs unless the store would not answer. */
+    async setHealthState({ samples, ...settings }) {
+      await environment.changeSettings(settings);
+      if (samples) context.healthSource.setSamples(samples);
+      await requestHealthPermission(context);
+      if (!['slow', 'failing'].includes(environment.getSettings().healthState)) await syncHealthData(context);
+    },
+  };
+
+  return async function runAction(name, argument) {
+    await actions[name](argument);
+    await queryClient.invalidateQueries();
+  };
+}

@@ -1,0 +1,19 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the path of Chromium, from CHROMIUM_PATH or PATH. */
+function findChromium() {
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}
+
+module.exports = { findChromium };
