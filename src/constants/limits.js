@@ -1,0 +1,4 @@
+// Inclusive ranges that forms and importers both enforce.
+export const ACTIVITY_DURATION_SEC = { min: 60, max: 86_400 };
+export const FTP_W = { min: 50, max: 600 };
+export const MAX_NOTES_LENGTH = 5000;
