@@ -2,3 +2,4 @@
 export const ACTIVITY_DURATION_SEC = { min: 60, max: 86_400 };
 export const FTP_W = { min: 50, max: 600 };
 export const MAX_NOTES_LENGTH = 5000;
+export const RPE = { min: 1, max: 10 };
