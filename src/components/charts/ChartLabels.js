@@ -1,0 +1,59 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
+import { TEXT_STYLES } from '../../theme/typography';
+import { AppText } from '../AppText';
+import { Y_AXIS_WIDTH } from './layout';
+
+const LABEL_HEIGHT = TEXT_STYLES.axis.lineHeight;
+
+function Label({ text, color = 'onSurfaceTertiary', align, ...frame }) {
+  return (
+    <AppText variant="axis" color={color} align={align} numberOfLines={1} style={[styles.label, frame]}>
+      {text}
+    </AppText>
+  );
+}
+
+/** The tick labels of both axes, and the names of the panels and bands. */
+export function ChartLabels({ layout }) {
+  const { plotWidth, plotHeight, panels, xLabels } = layout;
+  return (
+    <View aria-hidden style={styles.overlay}>
+      {panels.map((panel) => (
+        <Fragment key={panel.top}>
+          {Boolean(panel.title) && <Label text={panel.title} left={SPACING.xs} top={panel.top} />}
+          {panel.ticks.map(({ y, label }) => (
+            <Label
+              key={y}
+              text={label}
+              align="right"
+              left={plotWidth}
+              top={y - LABEL_HEIGHT / 2}
+              width={Y_AXIS_WIDTH}
+            />
+          ))}
+          {panel.bands
+            .filter(({ label }) => label)
+            .map(({ label, top, height, labelEdge }) => (
+              <Label
+                key={label}
+                text={label}
+                color="onSurfaceSecondary"
+                left={SPACING.xs}
+                top={labelEdge === 'bottom' ? top + height - LABEL_HEIGHT - 1 : top + 1}
+              />
+            ))}
+        </Fragment>
+      ))}
+      {xLabels.map(({ label, left, width }) => (
+        <Label key={left} text={label} align="center" left={left} top={plotHeight} width={width} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  label: { position: 'absolute' },
+});
