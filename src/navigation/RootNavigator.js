@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
 import { useProfile } from '../hooks/useProfile';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { RaceScreen } from '../screens/RaceScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -39,6 +40,7 @@ export function RootNavigator() {
         {profile ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Race" component={RaceScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,0 +1,46 @@
+import { getAppState, setAppState } from '../database/appStateRepository';
+import { findBestRideEffort } from '../database/ftpEffortQueries';
+import { listThresholds } from '../database/thresholdRepository';
+import { detectFtp, FTP_EFFORT_SEC, FTP_WINDOW_DAY_COUNT } from '../metrics/ftpDetection';
+import { findThresholdForDate } from '../metrics/thresholds';
+import { addDaysToDate, findLatestDate, toLocalDate } from '../utils/dates';
+import { applyFtpChanges, loadThresholds } from './thresholds';
+
+const STATE_KEY = 'dismissedFtpOffer';
+
+/** Resolves `{ ftpW, currentFtpW, effectiveFrom, effort }` when a recent ride shows a higher FTP, else null. */
+export function loadFtpOffer({ database, clock }) {
+  const today = toLocalDate(clock.getNow());
+  return database.runRead(async (connection) => {
+    const effort = await findBestRideEffort(
+      connection,
+      addDaysToDate(today, 1 - FTP_WINDOW_DAY_COUNT),
+      FTP_EFFORT_SEC,
+    );
+    if (!effort) return null;
+    const effectiveFrom = addDaysToDate(effort.date, 1);
+    const thresholds = await listThresholds(connection);
+    const currentFtpW = findThresholdForDate(thresholds, findLatestDate(today, effectiveFrom)).ftpW;
+    const ftpW = detectFtp(effort.powerW, currentFtpW);
+    // A dismissal also covers the weaker rides before it, which lead once the best one leaves the window.
+    const dismissal = await getAppState(connection, STATE_KEY);
+    const isDismissed = dismissal !== null && effort.date <= dismissal.date && ftpW <= dismissal.ftpW;
+    return ftpW === null || isDismissed ? null : { ftpW, currentFtpW, effectiveFrom, effort };
+  });
+}
+
+/** Adds the offered FTP. When a later threshold would hide it, that one is kept and the FTP also starts today. */
+export async function acceptFtpOffer(context, { ftpW, effectiveFrom }) {
+  const today = toLocalDate(context.clock.getNow());
+  const isHidden = findThresholdForDate(await loadThresholds(context), today).effectiveFrom > effectiveFrom;
+  const dates = isHidden ? [effectiveFrom, today] : [effectiveFrom];
+  await applyFtpChanges(
+    context,
+    dates.map((date) => ({ effectiveFrom: date, ftpW })),
+  );
+}
+
+export function dismissFtpOffer({ database, clock }, { ftpW }) {
+  const dismissal = { ftpW, date: toLocalDate(clock.getNow()) };
+  return database.runTransaction((transaction) => setAppState(transaction, STATE_KEY, dismissal));
+}
