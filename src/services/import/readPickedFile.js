@@ -1,0 +1,148 @@
+// Turns a picked FIT, gzip or ZIP file into a sequence of items, one file in memory at a time.
+// A "source" is `{ path, size, share, readChunks() }`: `size` is the declared size, `share` is the
+// source's estimated part of the picked file's work, and each call of `readChunks` starts from offset 0.
+import { Gunzip } from 'fflate';
+import { MAX_ARCHIVE_NESTING_DEPTH, MAX_FIT_FILE_BYTES } from '../../constants/limits';
+import { isActivityFitFile, isFitFile } from '../../fit/fileStructure';
+import { getUserMessage, UserFacingError } from '../../utils/UserFacingError';
+import { decompressChunks, readAllBytes, readChunks, readLeadingBytes } from './archive/chunks';
+import { createArchiveBudget } from './archive/createArchiveBudget';
+import { getFileName, isFitPath, isXmlActivityPath, isZipPath } from './archive/entryPaths';
+import { isZipFile, listZipEntries } from './archive/zipDirectory';
+import { readEntryChunks } from './archive/zipEntry';
+import {
+  ArchiveLimitError,
+  IMPORT_ERROR_MESSAGES,
+  ImportStoppedError,
+  runWithErrorMessage,
+} from './importErrors';
+
+const SIGNATURE_BYTES = 12;
+// Skipping an entry costs about as much as importing this many compressed bytes.
+const ENTRY_BASE_COST = 500;
+
+function isGzipFile(bytes) {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+function estimateEntryCost({ path, compressedSize }) {
+  return ENTRY_BASE_COST + (isFitPath(path) || isZipPath(path) ? compressedSize : 0);
+}
+
+function buildFailedItem(error, { path, share }) {
+  if (error instanceof ImportStoppedError) throw error;
+  const message = getUserMessage(error, IMPORT_ERROR_MESSAGES.unreadable);
+  return { fileName: getFileName(path), share, status: 'failed', error: message };
+}
+
+/** Passes `chunks` on, within the budget and with a checkpoint for each. */
+async function* meterChunks({ budget, passCheckpoint }, chunks) {
+  for await (const chunk of chunks) {
+    budget.consumeBytes(chunk.length);
+    await passCheckpoint();
+    yield chunk;
+  }
+}
+
+/** Resolves the bytes of a FIT or gzipped FIT `source`, or null when it holds something else. */
+async function readFitBytes(scope, source, signature) {
+  const isGzip = isGzipFile(signature);
+  const readContent = () =>
+    isGzip ? meterChunks(scope, decompressChunks(source.readChunks(), Gunzip)) : source.readChunks();
+  if (!isFitFile(isGzip ? await readLeadingBytes(readContent(), SIGNATURE_BYTES) : signature)) return null;
+  if (source.size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
+  return readAllBytes(readContent(), MAX_FIT_FILE_BYTES);
+}
+
+async function writeChunks(file, chunks) {
+  try {
+    for await (const chunk of chunks) {
+      await runWithErrorMessage(IMPORT_ERROR_MESSAGES.cannotUnpack, () => file.append(chunk));
+    }
+  } finally {
+    await file.close();
+  }
+}
+
+/** Random access needs a file, so a nested archive is extracted to a temporary one with a fixed name. */
+async function* readNestedArchive(scope, source, depth) {
+  const { fileAccess, budget } = scope;
+  if (depth > MAX_ARCHIVE_NESTING_DEPTH) throw new UserFacingError(IMPORT_ERROR_MESSAGES.nestedTooDeeply);
+  budget.assertBytesAvailable(source.size);
+  const file = await runWithErrorMessage(IMPORT_ERROR_MESSAGES.cannotUnpack, () =>
+    fileAccess.createTemporaryFile('nested.zip'),
+  );
+  let reader = null;
+  try {
+    await writeChunks(file, source.readChunks());
+    reader = await fileAccess.openReader(file.uri);
+    yield* readArchive(scope, reader, source.share, depth);
+  } finally {
+    await reader?.close();
+    await fileAccess.releaseFile(file.uri);
+  }
+}
+
+async function* readEntry(scope, source, depth) {
+  const { path, share } = source;
+  const fileName = getFileName(path);
+  scope.onFileStart(fileName);
+  await scope.passCheckpoint();
+  try {
+    const signature = await readLeadingBytes(source.readChunks(), SIGNATURE_BYTES);
+    if (isZipFile(signature)) return yield* readNestedArchive(scope, source, depth + 1);
+    const bytes = await readFitBytes(scope, source, signature);
+    // An entry that was meant to be imported must not disappear among the skipped photos.
+    if (bytes === null && isFitPath(path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.notFit);
+    if (bytes === null && isZipPath(path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.damagedArchive);
+    if (bytes !== null && isActivityFitFile(bytes)) yield { fileName, share, bytes };
+    else yield { fileName, share, status: 'skipped', isXmlActivity: isXmlActivityPath(path) };
+  } catch (error) {
+    if (error instanceof ArchiveLimitError) throw error;
+    yield buildFailedItem(error, source);
+  }
+}
+
+async function* readArchive(scope, reader, archiveShare, depth) {
+  const entries = await listZipEntries(reader, scope.budget.getRemainingEntryCount());
+  scope.budget.consumeEntries(entries.length);
+  scope.onArchiveOpen(entries.length);
+  const totalCost = entries.reduce((total, entry) => total + estimateEntryCost(entry), 0);
+  for (const entry of entries) {
+    const source = {
+      path: entry.path,
+      size: entry.size,
+      share: (archiveShare * estimateEntryCost(entry)) / totalCost,
+      readChunks: () => meterChunks(scope, readEntryChunks(reader, entry)),
+    };
+    yield* readEntry(scope, source, depth);
+  }
+}
+
+async function* readOpenFile(scope, reader, fileName) {
+  const source = { size: reader.size, readChunks: () => readChunks(reader, 0, reader.size) };
+  const signature = await reader.readRange(0, SIGNATURE_BYTES);
+  if (isZipFile(signature)) return yield* readArchive(scope, reader, 1, 0);
+  if (reader.size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
+  const bytes = await readFitBytes(scope, source, signature);
+  if (bytes === null) throw new UserFacingError(IMPORT_ERROR_MESSAGES.notFit);
+  yield { fileName, share: 1, bytes };
+}
+
+/**
+ * Yields a `{ fileName, share }` for each file in the picked `{ uri, name }`, with one of:
+ * `bytes` of a FIT file; `status` 'skipped' and `isXmlActivity`; `status` 'failed' and `error`.
+ * `listener` is `{ onFileStart(fileName), onArchiveOpen(entryCount), passCheckpoint() }`. The only error
+ * that propagates is an ImportStoppedError from `passCheckpoint`.
+ */
+export async function* readPickedFile(fileAccess, { uri, name }, listener) {
+  let reader = null;
+  try {
+    reader = await runWithErrorMessage(IMPORT_ERROR_MESSAGES.cannotOpen, () => fileAccess.openReader(uri));
+    yield* readOpenFile({ ...listener, fileAccess, budget: createArchiveBudget(reader.size) }, reader, name);
+  } catch (error) {
+    yield buildFailedItem(error, { path: name, share: 0 });
+  } finally {
+    await reader?.close();
+  }
+}
