@@ -28,6 +28,14 @@ export const GLOSSARY = {
     title: 'VO₂max',
     text: 'An estimate of how much oxygen you can use, in ml/kg/min, from your best 5 minutes of cycling power or your best 12 minutes of running. Easy days read low, so the trend shows your best of the last 28 days.',
   },
+  work: {
+    title: 'Work',
+    text: 'The energy you put into moving, in kilojoules: power multiplied by time. On a ride it is close to the calories you burned.',
+  },
+  rpe: {
+    title: 'Effort (RPE)',
+    text: 'How hard the activity felt to you, from 1 to 10. It sets the TSS only when power, heart rate and pace can’t.',
+  },
   decoupling: {
     title: 'Aerobic decoupling',
     text: 'How much less power or speed each heartbeat gave you in the second half than in the first. Under 5% means your endurance held. Heat, hills and thirst raise it too.',

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
 import { useProfile } from '../hooks/useProfile';
+import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
+import { LapsScreen } from '../screens/LapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { RaceScreen } from '../screens/RaceScreen';
 import { useTheme } from '../theme/ThemeContext';
@@ -40,6 +42,8 @@ export function RootNavigator() {
         {profile ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+            <Stack.Screen name="Laps" component={LapsScreen} />
             <Stack.Screen name="Race" component={RaceScreen} />
           </Stack.Group>
         ) : (

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useUnits } from '../../hooks/useProfile';
+import {
+  formatDuration,
+  formatHoursAndMinutes,
+  formatMeasure,
+  MISSING_VALUE,
+} from '../../utils/formatNumbers';
+import { Card } from '../Card';
+import { createDurationAxis } from '../charts/axes';
+import { Chart } from '../charts/Chart';
+import { listStreamChannels } from './listStreamChannels';
+import { StreamReadout } from './StreamReadout';
+
+function describeSample(channels, index) {
+  const readings = channels.map(({ name, measureSample }) => {
+    const measure = measureSample(index);
+    return `${name} ${measure.value === MISSING_VALUE ? 'no data' : formatMeasure(measure)}`;
+  });
+  return `${formatDuration(index)}: ${readings.join(', ')}`;
+}
+
+/** Charts each channel of `stream` under one cursor. The index of a sample is its moving time in seconds. */
+export function StreamChartCard({ stream, sport }) {
+  const units = useUnits();
+  const channels = useMemo(() => listStreamChannels(stream, sport, units), [stream, sport, units]);
+  const panels = useMemo(() => channels.map(({ panel }) => panel), [channels]);
+  const xAxis = useMemo(() => createDurationAxis(stream.tSec.map((_, index) => index)), [stream]);
+  if (channels.length === 0) return null;
+
+  const sampleCount = stream.tSec.length;
+  const channelNames = channels.map(({ name }) => name.toLowerCase()).join(', ');
+  return (
+    <Card>
+      <Chart
+        label={`Timeline of ${channelNames} over ${formatHoursAndMinutes(sampleCount)}`}
+        xAxis={xAxis}
+        panels={panels}
+        defaultIndex={Math.floor(sampleCount / 2)}
+        renderReadout={(index) => <StreamReadout channels={channels} index={index} />}
+        describePoint={(index) => describeSample(channels, index)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
+import { formatDuration } from '../../utils/formatNumbers';
+import { AppText } from '../AppText';
+import { CardHeader } from '../CardHeader';
+import { Figure } from '../Figure';
+
+const MIN_CELL_WIDTH = 60;
+
+/** The value of each of `channels` at the sample `index`, in cells that keep their size during a drag. */
+export function StreamReadout({ channels, index }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <>
+      <CardHeader icon="analytics-outline" title="Timeline" detail={`At ${formatDuration(index)} moving`} />
+      <View style={styles.cells}>
+        {channels.map(({ name, color, measureSample }) => (
+          <View key={name} accessible style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}>
+            <Figure variant="figureSmall" color={color} numberOfLines={1} {...measureSample(index)} />
+            <AppText variant="caption" color="onSurfaceTertiary">
+              {name}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  cell: { flexGrow: 1 },
+});

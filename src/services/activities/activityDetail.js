@@ -1,0 +1,50 @@
+import { findActivity } from '../../database/activityRepository';
+import { listHistograms } from '../../database/histogramRepository';
+import { listLaps } from '../../database/lapRepository';
+import { findStream } from '../../database/streamRepository';
+import { listThresholds } from '../../database/thresholdRepository';
+import { getZoneTimes } from '../../database/zoneTimeRepository';
+import { maskIgnoredSensors } from '../../metrics/activityScore';
+import { computeDecoupling } from '../../metrics/decoupling';
+import { findThresholdForDate } from '../../metrics/thresholds';
+
+/**
+ * Resolves `{ activity, threshold, zoneSec, hasStream, hasSamples, laps }` without reading the stream, or
+ * null for a deleted activity. `zoneSec` and `hasSamples` have the keys `power` and `hr`. The values of a
+ * switched-off sensor are null in `activity` and `laps`.
+ */
+export function loadActivityDetail({ database }, activityId) {
+  return database.runRead(async (connection) => {
+    const activity = await findActivity(connection, activityId);
+    if (!activity) return null;
+    const [histograms] = await listHistograms(connection, [activityId]);
+    const laps = await listLaps(connection, activityId);
+    return {
+      activity: maskIgnoredSensors(activity),
+      threshold: findThresholdForDate(await listThresholds(connection), activity.localDate),
+      zoneSec: (await getZoneTimes(connection, [activityId])).get(activityId),
+      hasStream: Boolean(histograms),
+      hasSamples: { power: Boolean(histograms?.powerHistogram), hr: Boolean(histograms?.hrHistogram) },
+      laps: laps.map((lap) => ({
+        ...lap,
+        avgPowerW: activity.isPowerIgnored ? null : lap.avgPowerW,
+        avgHr: activity.isHrIgnored ? null : lap.avgHr,
+      })),
+    };
+  });
+}
+
+/** Resolves `{ stream, decouplingPercent }` without the columns of switched-off sensors, or null without a stream. */
+export function loadActivityStream({ database }, activityId) {
+  return database.runRead(async (connection) => {
+    const storedStream = await findStream(connection, activityId);
+    if (!storedStream) return null;
+    const { sport, isPowerIgnored, isHrIgnored } = await findActivity(connection, activityId);
+    const stream = {
+      ...storedStream,
+      powerW: isPowerIgnored ? null : storedStream.powerW,
+      hr: isHrIgnored ? null : storedStream.hr,
+    };
+    return { stream, decouplingPercent: computeDecoupling(stream, sport) };
+  });
+}
