@@ -24,7 +24,7 @@ export function ZoneBar({ zoneSec, height = 4, style }) {
             flexGrow: share * 100,
             minWidth: 3,
             height,
-            borderRadius: Math.min(height / 2, 4),
+            borderRadius: height * 0.4,
             backgroundColor: colors.zones[zoneIndex],
           }}
         />

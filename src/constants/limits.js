@@ -2,7 +2,6 @@
 export const ACTIVITY_DURATION_SEC = { min: 60, max: 86_400 };
 export const FTP_W = { min: 50, max: 600 };
 export const MAX_NOTES_LENGTH = 5000;
-export const RPE = { min: 1, max: 10 };
 
 // Import limits. Sizes are measured after decompression.
 export const MAX_FIT_FILE_BYTES = 50 * 1024 * 1024;

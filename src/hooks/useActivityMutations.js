@@ -1,9 +1,9 @@
 import { deleteActivity } from '../services/activities/deleteActivity';
-import { editActivity } from '../services/activities/editActivity';
+import { saveActivity } from '../services/activities/saveActivity';
 import { useServiceMutation } from './useServices';
 
-export function useEditActivity() {
-  return useServiceMutation(editActivity);
+export function useSaveActivity() {
+  return useServiceMutation(saveActivity);
 }
 
 export function useDeleteActivity() {

@@ -4,9 +4,11 @@ import { useMemo } from 'react';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
 import { useProfile } from '../hooks/useProfile';
 import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
+import { ActivityFormScreen } from '../screens/ActivityFormScreen';
 import { LapsScreen } from '../screens/LapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { RaceScreen } from '../screens/RaceScreen';
+import { ShareCardScreen } from '../screens/ShareCardScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -42,6 +44,8 @@ export function RootNavigator() {
         {profile ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />
+            <Stack.Screen name="ShareCard" component={ShareCardScreen} />
             <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
             <Stack.Screen name="Laps" component={LapsScreen} />
             <Stack.Screen name="Race" component={RaceScreen} />

@@ -1,4 +1,4 @@
-import { useDeleteActivity, useEditActivity } from '../../hooks/useActivityMutations';
+import { useDeleteActivity, useSaveActivity } from '../../hooks/useActivityMutations';
 import { useOverlay } from '../../hooks/useOverlay';
 import { formatActivityTitle, formatDate } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
@@ -14,7 +14,7 @@ const DELETE_CONSEQUENCES = {
 export function useActivityActions() {
   const { confirmAction, showSheet, showToast } = useOverlay();
   const deletion = useDeleteActivity();
-  const edit = useEditActivity();
+  const save = useSaveActivity();
 
   async function confirmDelete(activity, onDeleted) {
     const name = `${formatActivityTitle(activity)}, ${formatDate(activity.localDate, 'shortWithYear')}`;
@@ -36,9 +36,9 @@ export function useActivityActions() {
   async function rateEffort(activity) {
     const rpe = await showSheet(EffortSheet, { activity });
     if (!rpe) return;
-    edit.mutate(
+    save.mutate(
       { activityId: activity.id, changes: { rpe } },
-      { onSuccess: ({ tss }) => showToast(`Effort saved: ${formatNumber(tss)} TSS`) },
+      { onSuccess: (result) => showToast(`Effort saved: ${formatNumber(result.activity.tss)} TSS`) },
     );
   }
 

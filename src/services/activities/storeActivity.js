@@ -46,6 +46,11 @@ function roundMeasure(value) {
   return value ? Math.round(value) : null;
 }
 
+/** Returns the work of an activity that has no power stream, or null without `avgPowerW`. */
+export function estimateWorkKj({ avgPowerW, movingSec }) {
+  return avgPowerW ? (avgPowerW * movingSec) / 1000 : null;
+}
+
 /** Power comes from the stream when there is one; heart rate comes from the source's summary first. */
 function buildActivityRow(plainActivity, summary) {
   const { stream, laps, ...fields } = plainActivity;
@@ -56,7 +61,7 @@ function buildActivityRow(plainActivity, summary) {
     maxHr: roundMeasure(fields.maxHr || summary?.maxHr),
     avgPowerW: summary?.avgPowerW || fields.avgPowerW || null,
     normPowerW: summary?.normPowerW || fields.normPowerW || fields.avgPowerW || null,
-    workKj: summary?.workKj ?? (fields.avgPowerW ? (fields.avgPowerW * fields.movingSec) / 1000 : null),
+    workKj: summary?.workKj ?? estimateWorkKj(fields),
     elevationGainM: summary?.elevationGainM ?? null,
     isPowerIgnored: false,
     isHrIgnored: false,

@@ -1,0 +1,53 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { RefreshControl } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useHealthSync } from '../../hooks/useHealth';
+import { useTheme } from '../../theme/ThemeContext';
+import { useContentStyle } from '../layout/ScrollContent';
+import { ActivityListItem } from './ActivityListItem';
+import { WeekHeader } from './WeekHeader';
+
+const COLLAPSE_ANIMATION = LinearTransition.duration(180);
+// Measured in viewport heights.
+const WINDOW_SIZE = 7;
+
+/** The virtualised list of `items` from useActivityIndex. Pulling it down syncs the health store. */
+export function ActivityList({ sport, items, placeholder }) {
+  const { colors } = useTheme();
+  const today = useCurrentDate();
+  const sync = useHealthSync();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  // A change of filter starts again at the latest activity.
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [sport]);
+
+  function renderItem({ item: { key, week, ...row } }) {
+    return week ? <WeekHeader {...week} today={today} /> : <ActivityListItem {...row} />;
+  }
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      testID="activity-list"
+      data={items}
+      renderItem={renderItem}
+      windowSize={WINDOW_SIZE}
+      itemLayoutAnimation={COLLAPSE_ANIMATION}
+      ListEmptyComponent={placeholder}
+      contentContainerStyle={useContentStyle()}
+      refreshControl={
+        <RefreshControl
+          refreshing={sync.status === 'pending'}
+          onRefresh={() => sync.mutate()}
+          tintColor={colors.tint}
+          colors={[colors.tint]}
+          progressBackgroundColor={colors.surfaceContainerHigh}
+        />
+      }
+    />
+  );
+}
