@@ -5,7 +5,12 @@ import { AppText } from './AppText';
 import { Figure } from './Figure';
 import { Touchable } from './Touchable';
 
-/** A figure above its label, spoken as "label: value unit". With `glossaryKey`, a tap explains the metric. */
+/** Returns the spoken form of a figure: "label: value unit". */
+export function describeStat({ label, value, unit }) {
+  return `${label}: ${value === MISSING_VALUE ? 'no data' : [value, unit].filter(Boolean).join(' ')}`;
+}
+
+/** A figure above its label. With `glossaryKey`, a tap explains the metric. */
 export function Stat({ label, value, unit, color, glossaryKey, style }) {
   const { explainMetric } = useOverlay();
   const Container = glossaryKey ? Touchable : View;
@@ -13,9 +18,8 @@ export function Stat({ label, value, unit, color, glossaryKey, style }) {
     accessibilityHint: 'Explains this metric',
     onPress: () => explainMetric(glossaryKey),
   };
-  const spokenValue = value === MISSING_VALUE ? 'no data' : [value, unit].filter(Boolean).join(' ');
   return (
-    <Container accessible aria-label={`${label}: ${spokenValue}`} style={style} {...explanationProps}>
+    <Container accessible aria-label={describeStat({ label, value, unit })} style={style} {...explanationProps}>
       <Figure value={value} unit={unit} color={color} />
       <AppText variant="caption" color="onSurfaceTertiary">
         {label}

@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useRacePlan } from '../../hooks/useRace';
+import { RacePlanCard } from '../race/RacePlanCard';
+import { FitnessCard } from './FitnessCard';
+import { RampRateCard } from './RampRateCard';
+import { RecoveryTrendCard } from './RecoveryTrendCard';
+import { Vo2maxCard } from './Vo2maxCard';
+import { WeeklyTssCard } from './WeeklyTssCard';
+import { ZoneTimeCard } from './ZoneTimeCard';
+
+// After a break, fitness is charted until it has faded below this.
+const MIN_CHARTED_CTL = 1;
+
+/** The cards that have data in the range. Memoised, so that the range selector responds before they render. */
+export const TrendCards = memo(function TrendCards({ trends }) {
+  const { data: racePlan } = useRacePlan();
+  const { hasActivities, load, recovery, weeklyZoneSec, toDate, today } = trends;
+  const hasFitness = hasActivities || load.ctl[0] >= MIN_CHARTED_CTL;
+  return (
+    <>
+      {hasFitness && <FitnessCard trends={trends} racePlan={racePlan} />}
+      {toDate === today && (hasFitness || Boolean(racePlan)) && <RacePlanCard />}
+      {hasActivities && <WeeklyTssCard trends={trends} />}
+      {hasActivities && <Vo2maxCard trends={trends} />}
+      {recovery !== null && <RecoveryTrendCard trends={trends} />}
+      {hasActivities && weeklyZoneSec.length > 0 && <ZoneTimeCard trends={trends} />}
+      {hasActivities && <RampRateCard trends={trends} />}
+    </>
+  );
+});

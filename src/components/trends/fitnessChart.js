@@ -1,0 +1,45 @@
+// The data of the fitness chart: the recorded days of the range, then the planned days up to a race.
+import { HIGH_FATIGUE_TSB } from '../../metrics/dailyLoad';
+import { RACE_TSB } from '../../metrics/racePlan';
+import { formatSignedNumber } from '../../utils/formatNumbers';
+
+const LOAD_SERIES = [
+  { metric: 'atl', type: 'line', strokeWidth: 1.25 },
+  { metric: 'ctl', type: 'area', strokeWidth: 2.5 },
+];
+const FORM_SERIES = [{ metric: 'tsb', type: 'line', strokeWidth: 1.5 }];
+const FORM_PANEL = {
+  height: 84,
+  // Both bands stay high enough for their labels.
+  includedValues: [HIGH_FATIGUE_TSB - 16, RACE_TSB.max + 4],
+  ticks: [HIGH_FATIGUE_TSB, 0],
+  formatTick: formatSignedNumber,
+  bands: [
+    { from: RACE_TSB.min, color: 'statusSuccess', label: 'Fresh' },
+    { to: HIGH_FATIGUE_TSB, color: 'statusError', label: 'High fatigue', labelEdge: 'bottom' },
+  ],
+};
+
+/** Returns `{ dates, load, panels }`, in which `plannedDays` follow the recorded `dates` and `load`. */
+export function buildFitnessChart({ dates, load }, plannedDays) {
+  const lastRecordedIndex = dates.length - 1;
+  const appendPlan = (metric) => [...load[metric], ...plannedDays.map((day) => day[metric])];
+  const fullLoad = { ctl: appendPlan('ctl'), atl: appendPlan('atl'), tsb: appendPlan('tsb') };
+
+  function buildSeries({ metric, type, strokeWidth }) {
+    const recorded = { type, strokeWidth, color: metric, values: [...load[metric], ...plannedDays.map(() => null)] };
+    if (plannedDays.length === 0) return [recorded];
+    // The dashed line starts on the last recorded value, so that the two lines join.
+    const plannedValues = fullLoad[metric].map((value, index) => (index < lastRecordedIndex ? null : value));
+    return [recorded, { strokeWidth, color: metric, values: plannedValues, isDashed: true }];
+  }
+
+  return {
+    dates: [...dates, ...plannedDays.map(({ date }) => date)],
+    load: fullLoad,
+    panels: [
+      { height: 124, series: LOAD_SERIES.flatMap(buildSeries) },
+      { ...FORM_PANEL, series: FORM_SERIES.flatMap(buildSeries) },
+    ],
+  };
+}
