@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useRacePlan } from '../../hooks/useRace';
+import { BestEffortCards } from '../bestEfforts/BestEffortCards';
 import { RacePlanCard } from '../race/RacePlanCard';
 import { FitnessCard } from './FitnessCard';
 import { RampRateCard } from './RampRateCard';
@@ -14,7 +15,7 @@ const MIN_CHARTED_CTL = 1;
 /** The cards that have data in the range. Memoised, so that the range selector responds before they render. */
 export const TrendCards = memo(function TrendCards({ trends }) {
   const { data: racePlan } = useRacePlan();
-  const { hasActivities, load, recovery, weeklyZoneSec, toDate, today } = trends;
+  const { hasActivities, load, recovery, weeklyZoneSec, fromDate, toDate, today } = trends;
   const hasFitness = hasActivities || load.ctl[0] >= MIN_CHARTED_CTL;
   return (
     <>
@@ -25,6 +26,7 @@ export const TrendCards = memo(function TrendCards({ trends }) {
       {recovery !== null && <RecoveryTrendCard trends={trends} />}
       {hasActivities && weeklyZoneSec.length > 0 && <ZoneTimeCard trends={trends} />}
       {hasActivities && <RampRateCard trends={trends} />}
+      {hasActivities && <BestEffortCards fromDate={fromDate} toDate={toDate} />}
     </>
   );
 });
