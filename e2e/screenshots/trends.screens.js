@@ -1,7 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).tap();
+import { getChart, planRace, selectOption } from '../support/trends';
 
 async function openTrends(app, text) {
   await app.openTab('Trends');
@@ -11,7 +10,7 @@ async function openTrends(app, text) {
 test('trends of the sample athlete', async ({ app, page }) => {
   await app.openSampleAthlete({ dayCount: 365 });
   await openTrends(app, 'Fitness and form');
-  await page.getByRole('slider', { name: /^Fitness and form/ }).tap({ position: { x: 220, y: 60 } });
+  await getChart(page, 'Fitness and form').tap({ position: { x: 220, y: 60 } });
   await captureScreen(page, 'trends');
 
   await selectOption(page, '1 year');
@@ -20,8 +19,8 @@ test('trends of the sample athlete', async ({ app, page }) => {
 
   await selectOption(page, '6 weeks');
   await selectOption(page, 'Score');
-  await app.runAction('saveRace', { name: 'Winter Duathlon', date: '2027-02-14' });
-  await page.getByRole('slider', { name: /^Fitness and form/ }).tap({ position: { x: 240, y: 60 } });
+  await planRace(app, 'Winter Duathlon', '2027-02-14');
+  await getChart(page, 'Fitness and form').tap({ position: { x: 240, y: 60 } });
   await captureScreen(page, 'trends-race');
 });
 
@@ -34,4 +33,12 @@ test('trends with little data', async ({ app, page }) => {
   await captureScreen(page, 'trends-older');
   await app.tapButton('Show that period');
   await captureScreen(page, 'trends-one-activity');
+});
+
+test('trends after a break', async ({ app, page }) => {
+  await app.openSampleAthlete({ dayCount: 30 });
+  await app.runAction('setNow', new Date(2027, 2, 1, 8).toISOString());
+  await openTrends(app, 'Fitness and form');
+  await selectOption(page, '6 weeks');
+  await captureScreen(page, 'trends-break');
 });

@@ -19,7 +19,12 @@ export function Stat({ label, value, unit, color, glossaryKey, style }) {
     onPress: () => explainMetric(glossaryKey),
   };
   return (
-    <Container accessible aria-label={describeStat({ label, value, unit })} style={style} {...explanationProps}>
+    <Container
+      accessible
+      aria-label={describeStat({ label, value, unit })}
+      style={style}
+      {...explanationProps}
+    >
       <Figure value={value} unit={unit} color={color} />
       <AppText variant="caption" color="onSurfaceTertiary">
         {label}

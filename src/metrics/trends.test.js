@@ -4,7 +4,11 @@ const repeatValue = (value, count) => Array(count).fill(value);
 
 describe('computeRollingMaximum', () => {
   test('holds a value for 28 days', () => {
-    expect(computeRollingMaximum([null, 50, ...repeatValue(null, 28)])).toEqual([null, ...repeatValue(50, 28), null]);
+    expect(computeRollingMaximum([null, 50, ...repeatValue(null, 28)])).toEqual([
+      null,
+      ...repeatValue(50, 28),
+      null,
+    ]);
   });
 
   test('rises with a higher value and ignores a lower one', () => {

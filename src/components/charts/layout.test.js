@@ -51,7 +51,10 @@ test('a single value is drawn as a dot', () => {
 });
 
 test('a series without values draws nothing', () => {
-  expect(layOutPanel({ series: [{ type: 'area', values: [null, null] }] })).toMatchObject({ shapes: [], ticks: [] });
+  expect(layOutPanel({ series: [{ type: 'area', values: [null, null] }] })).toMatchObject({
+    shapes: [],
+    ticks: [],
+  });
 });
 
 test('a short period is labelled with the Mondays that fit', () => {

@@ -18,7 +18,12 @@ export function RecoveryTrendCard({ trends }) {
 
   function getReadout(index) {
     return {
-      stat: { label: formatRecentDate(dates[index], today, 'short'), value: formatValue(values[index]), unit, glossaryKey },
+      stat: {
+        label: formatRecentDate(dates[index], today, 'short'),
+        value: formatValue(values[index]),
+        unit,
+        glossaryKey,
+      },
       items: listItems(index),
       itemWidth: 74,
     };

@@ -10,7 +10,10 @@ export function TrendsNotice({ trends, onShowLastActivity, onShowToday }) {
   const { rangeName, today, toDate, lastActivityDate, hasActivities } = trends;
   if (lastActivityDate === null) {
     return (
-      <EmptyState title="No trends yet" message="Add or import activities to see your fitness, fatigue and form over time.">
+      <EmptyState
+        title="No trends yet"
+        message="Add or import activities to see your fitness, fatigue and form over time."
+      >
         <AddActivityButtons />
       </EmptyState>
     );

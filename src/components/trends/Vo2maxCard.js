@@ -10,7 +10,9 @@ import { TrendChart } from './TrendChart';
 function Vo2maxChart({ trends }) {
   const { dates, vo2max, today } = trends;
   const panels = useMemo(
-    () => [{ height: 88, series: vo2max.map(({ sport, values }) => ({ type: 'step', values, color: sport })) }],
+    () => [
+      { height: 88, series: vo2max.map(({ sport, values }) => ({ type: 'step', values, color: sport })) },
+    ],
     [vo2max],
   );
   const lastIndex = Math.max(...vo2max.map(({ values }) => values.findLastIndex((value) => value !== null)));
@@ -52,7 +54,8 @@ export function Vo2maxCard({ trends }) {
         <Vo2maxChart trends={trends} />
       ) : (
         <AppText color="onSurfaceSecondary">
-          No estimate in this period. It takes a recorded ride with 5 minutes of power, or a recorded run of 12 minutes.
+          No estimate in this period. It takes a recorded ride with 5 minutes of power, or a recorded run of
+          12 minutes.
         </AppText>
       )}
     </Card>

@@ -10,7 +10,9 @@ import { TrendChart } from './TrendChart';
 export function WeeklyTssCard({ trends }) {
   const { weekStartDates, weeklyTss, averageWeeklyTss, today } = trends;
   const panels = useMemo(
-    () => [{ height: 96, series: weeklyTss.map(({ sport, values }) => ({ type: 'bar', values, color: sport })) }],
+    () => [
+      { height: 96, series: weeklyTss.map(({ sport, values }) => ({ type: 'bar', values, color: sport })) },
+    ],
     [weeklyTss],
   );
   const totals = weekStartDates.map((_, index) => sumValues(weeklyTss.map(({ values }) => values[index])));
@@ -33,7 +35,11 @@ export function WeeklyTssCard({ trends }) {
 
   return (
     <Card>
-      <CardHeader icon="bar-chart-outline" title="Weekly TSS" detail={averageWeeklyTss !== null && `Average ${formatNumber(averageWeeklyTss)}`} />
+      <CardHeader
+        icon="bar-chart-outline"
+        title="Weekly TSS"
+        detail={averageWeeklyTss !== null && `Average ${formatNumber(averageWeeklyTss)}`}
+      />
       <TrendChart
         label={`Weekly TSS chart. The biggest week scored ${formatNumber(Math.max(...totals))}.`}
         dates={weekStartDates}

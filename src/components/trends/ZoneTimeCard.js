@@ -24,12 +24,18 @@ export function ZoneTimeCard({ trends }) {
     return [{ height: 96, series, formatTick: (hours) => `${hours} h` }];
   }, [weeklyZoneSec, zoneColors]);
   const zoneTotalsSec = weeklyZoneSec.map(sumValues);
-  const easyPercent = formatNumber((100 * sumValues(zoneTotalsSec.slice(0, EASY_ZONE_COUNT))) / sumValues(zoneTotalsSec));
+  const easyPercent = formatNumber(
+    (100 * sumValues(zoneTotalsSec.slice(0, EASY_ZONE_COUNT))) / sumValues(zoneTotalsSec),
+  );
 
   function getReadout(index) {
     const zoneSec = weeklyZoneSec.map((weeklySec) => weeklySec[index]);
     return {
-      stat: { label: formatWeek(weekStartDates[index], today), value: formatZoneTime(sumValues(zoneSec)), unit: 'h' },
+      stat: {
+        label: formatWeek(weekStartDates[index], today),
+        value: formatZoneTime(sumValues(zoneSec)),
+        unit: 'h',
+      },
       items: zoneSec.map((durationSec, zoneIndex) => ({
         label: `Z${zoneIndex + 1}`,
         value: formatZoneTime(durationSec),

@@ -27,7 +27,12 @@ export function buildFitnessChart({ dates, load }, plannedDays) {
   const fullLoad = { ctl: appendPlan('ctl'), atl: appendPlan('atl'), tsb: appendPlan('tsb') };
 
   function buildSeries({ metric, type, strokeWidth }) {
-    const recorded = { type, strokeWidth, color: metric, values: [...load[metric], ...plannedDays.map(() => null)] };
+    const recorded = {
+      type,
+      strokeWidth,
+      color: metric,
+      values: [...load[metric], ...plannedDays.map(() => null)],
+    };
     if (plannedDays.length === 0) return [recorded];
     // The dashed line starts on the last recorded value, so that the two lines join.
     const plannedValues = fullLoad[metric].map((value, index) => (index < lastRecordedIndex ? null : value));

@@ -17,10 +17,16 @@ function formatSleep(sleepMin) {
 }
 
 function listHrvItems(series, index) {
-  if (!series) return [{ label: 'Normal range', value: MISSING_VALUE }, { label: 'Type', value: MISSING_VALUE }];
+  if (!series)
+    return [
+      { label: 'Normal range', value: MISSING_VALUE },
+      { label: 'Type', value: MISSING_VALUE },
+    ];
   const { kind, lowerValues, upperValues } = series;
   const normalRange =
-    lowerValues[index] === null ? 'Calibrating' : `${formatNumber(lowerValues[index])}–${formatNumber(upperValues[index])}`;
+    lowerValues[index] === null
+      ? 'Calibrating'
+      : `${formatNumber(lowerValues[index])}–${formatNumber(upperValues[index])}`;
   return [
     { label: 'Normal range', value: normalRange },
     { label: 'Type', value: HRV_KINDS[kind].label, color: HRV_KINDS[kind].color },
@@ -71,7 +77,13 @@ export function listRecoveryMetrics({ hrvSeries, sleepMin, restingHr, recoverySc
       formatValue: formatSleep,
       panel: { tickSteps: SLEEP_TICK_STEPS_MIN, formatTick: formatSleep, includedValues: [FULL_SLEEP_MIN] },
     }),
-    buildMetric({ label: 'Rest HR', name: 'Resting heart rate', unit: 'bpm', values: restingHr, color: 'heartRate' }),
+    buildMetric({
+      label: 'Rest HR',
+      name: 'Resting heart rate',
+      unit: 'bpm',
+      values: restingHr,
+      color: 'heartRate',
+    }),
     buildMetric({
       label: 'Score',
       name: 'Recovery score',

@@ -3,7 +3,13 @@
 import { ZONE_NAMES } from '../../constants/labels';
 import { ALL_SPORTS } from '../../constants/sports';
 import { DAYS_PER_WEEK } from '../../constants/time';
-import { computeNormalRange, computeRampRate, computeRollingMaximum, hasAnyValue, ROLLING_DAY_COUNT } from '../../metrics/trends';
+import {
+  computeNormalRange,
+  computeRampRate,
+  computeRollingMaximum,
+  hasAnyValue,
+  ROLLING_DAY_COUNT,
+} from '../../metrics/trends';
 import { VO2MAX_EFFORT_TYPES } from '../../metrics/vo2max';
 import { groupItems, indexItems } from '../../utils/collections';
 import { addDaysToDate, getWeekStartDate } from '../../utils/dates';
@@ -20,7 +26,9 @@ function trimToRange(values) {
 
 function buildRangeColumns(dates, rows, fields) {
   const rowsByDate = indexItems(rows, 'date');
-  return Object.fromEntries(fields.map((field) => [field, buildColumn(trimToRange(dates), rowsByDate, field)]));
+  return Object.fromEntries(
+    fields.map((field) => [field, buildColumn(trimToRange(dates), rowsByDate, field)]),
+  );
 }
 
 export function buildLoadSeries({ dates }, dailyLoads) {
@@ -31,8 +39,14 @@ export function buildLoadSeries({ dates }, dailyLoads) {
 export function buildVo2maxSeries({ dates }, estimates) {
   return Object.keys(VO2MAX_EFFORT_TYPES)
     .map((sport) => {
-      const estimatesByDate = indexItems(estimates.filter((estimate) => estimate.sport === sport), 'date');
-      return { sport, values: trimToRange(computeRollingMaximum(buildColumn(dates, estimatesByDate, 'vo2max'))) };
+      const estimatesByDate = indexItems(
+        estimates.filter((estimate) => estimate.sport === sport),
+        'date',
+      );
+      return {
+        sport,
+        values: trimToRange(computeRollingMaximum(buildColumn(dates, estimatesByDate, 'vo2max'))),
+      };
     })
     .filter(({ values }) => hasAnyValue(values));
 }
@@ -46,8 +60,14 @@ function buildHrvSeries(dates, wellnessDays) {
       const { lowerValues, upperValues } = computeNormalRange(values);
       const lastIndex = dates.indexOf(days.at(-1).date);
       // The range of a kind ends with its last value, so that it does not overlap that of its successor.
-      const trimBound = (bounds) => trimToRange(bounds.map((bound, index) => (index > lastIndex ? null : bound)));
-      return { kind, values: trimToRange(values), lowerValues: trimBound(lowerValues), upperValues: trimBound(upperValues) };
+      const trimBound = (bounds) =>
+        trimToRange(bounds.map((bound, index) => (index > lastIndex ? null : bound)));
+      return {
+        kind,
+        values: trimToRange(values),
+        lowerValues: trimBound(lowerValues),
+        upperValues: trimBound(upperValues),
+      };
     })
     .filter(({ values }) => hasAnyValue(values));
 }
@@ -89,7 +109,10 @@ export function computeAverageWeeklyTss({ dates, weekStartDates }, rows, dailyLo
 export function buildWeeklyZoneSeries({ weekStartDates }, rows) {
   if (rows.length === 0) return [];
   return ZONE_NAMES.map((_, zoneIndex) =>
-    buildWeeklyColumn(weekStartDates, rows.filter(({ zone }) => zone === zoneIndex + 1)),
+    buildWeeklyColumn(
+      weekStartDates,
+      rows.filter(({ zone }) => zone === zoneIndex + 1),
+    ),
   );
 }
 

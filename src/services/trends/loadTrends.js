@@ -2,12 +2,25 @@ import { DAYS_PER_WEEK } from '../../constants/time';
 import { TREND_RANGES } from '../../constants/trendRanges';
 import { listDailyLoads } from '../../database/dailyLoadRepository';
 import { getProfile } from '../../database/profileRepository';
-import { findLastActivityDate, listVo2maxEstimates, sumWeeklyTss, sumWeeklyZoneSeconds } from '../../database/trendQueries';
+import {
+  findLastActivityDate,
+  listVo2maxEstimates,
+  sumWeeklyTss,
+  sumWeeklyZoneSeconds,
+} from '../../database/trendQueries';
 import { listWellnessDays } from '../../database/wellnessRepository';
 import { computeStartingLoad } from '../../metrics/dailyLoad';
 import { ROLLING_DAY_COUNT } from '../../metrics/trends';
 import { addDaysToDate, getWeekStartDate, listDates, toLocalDate } from '../../utils/dates';
-import { buildLoadSeries, buildRampRates, buildRecoverySeries, buildVo2maxSeries, buildWeeklyTssSeries, buildWeeklyZoneSeries, computeAverageWeeklyTss } from './buildSeries';
+import {
+  buildLoadSeries,
+  buildRampRates,
+  buildRecoverySeries,
+  buildVo2maxSeries,
+  buildWeeklyTssSeries,
+  buildWeeklyZoneSeries,
+  computeAverageWeeklyTss,
+} from './buildSeries';
 
 function getFromDate(rangeName, toDate) {
   return addDaysToDate(toDate, 1 - TREND_RANGES[rangeName].dayCount);

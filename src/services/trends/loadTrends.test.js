@@ -11,7 +11,13 @@ function buildRide(dayOffset, overrides) {
 
 function buildRecording(dayOffset, sport, columns) {
   const stream = buildTestStream(600, columns);
-  return { source: 'fit', externalKey: `${sport}${dayOffset}`, sport, startAt: getLocalInstant(dayOffset, 10), stream };
+  return {
+    source: 'fit',
+    externalKey: `${sport}${dayOffset}`,
+    sport,
+    startAt: getLocalInstant(dayOffset, 10),
+    stream,
+  };
 }
 
 async function loadTrendsOf(activities, { followsLastActivity, profile } = {}) {
@@ -45,7 +51,10 @@ describe('the range', () => {
   });
 
   test('reports the date of an older last activity', async () => {
-    expect(await loadTrendsOf([buildRide(-42)])).toMatchObject({ lastActivityDate: '2026-12-01', hasActivities: false });
+    expect(await loadTrendsOf([buildRide(-42)])).toMatchObject({
+      lastActivityDate: '2026-12-01',
+      hasActivities: false,
+    });
   });
 
   test('ends on an older last activity with followsLastActivity', async () => {
@@ -138,8 +147,13 @@ describe('recovery', () => {
     const sdnnSamples = [-8, -7, -6, -5, -4, -3, -2, -1].map((dayOffset) =>
       buildPointSample(`sdnn${dayOffset}`, dayOffset, 'hrvSdnn', 60),
     );
-    const { hrvSeries } = await loadRecoveryOf([...sdnnSamples, buildPointSample('rmssd', 0, 'hrvRmssd', 35)]);
-    expect(hrvSeries.map(({ kind, values, lowerValues }) => [kind, values.slice(-2), lowerValues.slice(-2)])).toEqual([
+    const { hrvSeries } = await loadRecoveryOf([
+      ...sdnnSamples,
+      buildPointSample('rmssd', 0, 'hrvRmssd', 35),
+    ]);
+    expect(
+      hrvSeries.map(({ kind, values, lowerValues }) => [kind, values.slice(-2), lowerValues.slice(-2)]),
+    ).toEqual([
       ['sdnn', [60, null], [60, null]],
       ['rmssd', [null, 35], [null, null]],
     ]);
