@@ -16,9 +16,9 @@ CREATE TABLE Threshold (
   effectiveFrom TEXT NOT NULL UNIQUE,
   ftpW INTEGER,
   thresholdHr INTEGER,
-  runThresholdPaceSecPerKm INTEGER,
+  runThresholdPaceSecPerKm REAL,
   runFtpW INTEGER,
-  swimThresholdPaceSecPer100m INTEGER
+  swimThresholdPaceSecPer100m REAL
 );
 
 CREATE TABLE Activity (

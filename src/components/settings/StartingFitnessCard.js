@@ -1,0 +1,35 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { parsePreviewValue, weeklyHoursField } from '../../forms/athleteFields';
+import { computeStartingLoad } from '../../metrics/dailyLoad';
+import { SPACING } from '../../theme/layout';
+import { formatNumber } from '../../utils/formatNumbers';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { CardHeader } from '../CardHeader';
+import { FieldRow } from '../form/FieldRow';
+import { NumberField } from '../form/NumberField';
+import { Stat } from '../Stat';
+
+/** The field `startingWeeklyHours`, beside the CTL that results from it. */
+export function StartingFitnessCard({ control }) {
+  const hoursText = useWatch({ control, name: 'startingWeeklyHours' });
+  const { ctl } = computeStartingLoad(parsePreviewValue(weeklyHoursField, hoursText));
+  return (
+    <Card>
+      <CardHeader icon="trending-up" title="Starting fitness" detail="Optional" />
+      <AppText color="onSurfaceSecondary">
+        How much did you train in a typical week before your first activity in Formline? Leave it empty to
+        start from zero.
+      </AppText>
+      <FieldRow>
+        <NumberField control={control} name="startingWeeklyHours" label="Weekly training" unit="h" allowsDecimals />
+        <Stat label="Starting CTL" value={formatNumber(ctl, 1)} color="ctl" glossaryKey="ctl" style={styles.result} />
+      </FieldRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { marginTop: SPACING.xl, marginLeft: SPACING.sm },
+});
