@@ -44,7 +44,10 @@ function createEffectiveFromField({ draft, thresholds, today }) {
       .refine((date) => date >= EARLIEST_DATE, 'Date must be in 2000 or later')
       // An accepted FTP offer can start tomorrow, and stays editable.
       .refine((date) => date <= today || date === draft.effectiveFrom, 'Date can’t be in the future')
-      .refine((date) => !otherDates.includes(date), 'Another entry starts on this date. Edit that one instead.')
+      .refine(
+        (date) => !otherDates.includes(date),
+        'Another entry starts on this date. Edit that one instead.',
+      )
   );
 }
 

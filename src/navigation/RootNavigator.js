@@ -3,12 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
 import { useProfile } from '../hooks/useProfile';
+import { AboutScreen } from '../screens/AboutScreen';
 import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
 import { ActivityFormScreen } from '../screens/ActivityFormScreen';
+import { HealthScreen } from '../screens/HealthScreen';
 import { LapsScreen } from '../screens/LapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { RaceScreen } from '../screens/RaceScreen';
 import { ShareCardScreen } from '../screens/ShareCardScreen';
+import { ThresholdFormScreen } from '../screens/ThresholdFormScreen';
+import { ThresholdsScreen } from '../screens/ThresholdsScreen';
+import { ZonesScreen } from '../screens/ZonesScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,10 +56,21 @@ export function RootNavigator() {
             <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
             <Stack.Screen name="Laps" component={LapsScreen} />
             <Stack.Screen name="Race" component={RaceScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
+            <Stack.Screen name="ThresholdForm" component={ThresholdFormScreen} />
+            <Stack.Screen name="Zones" component={ZonesScreen} />
+            <Stack.Screen name="Health" component={HealthScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          navigationKey={profile ? 'app' : 'onboarding'}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

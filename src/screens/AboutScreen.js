@@ -20,7 +20,7 @@ const DISCLAIMER = [
 
 const CREDITS = [
   'TSS, NP and IF (Training Stress Score, Normalized Power and Intensity Factor) are trademarks of TrainingPeaks, LLC. Formline is not affiliated with or endorsed by TrainingPeaks.',
-  'The Barlow typeface is by Jeremy Tribby and the Barlow Project Authors, under the SIL Open Font License 1.1. Icons are from Ionicons and Material Design Icons.',
+  'The Barlow typeface is by the Barlow Project Authors, under the SIL Open Font License 1.1. Icons are from Ionicons and Material Design Icons.',
 ];
 
 export function AboutScreen() {

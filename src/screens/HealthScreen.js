@@ -26,7 +26,9 @@ export function HealthScreen() {
         <QueryContent query={statusQuery} skeletonHeights={[260]}>
           {(status) => (
             <>
-              {Boolean(status.lastError) && <Banner tone="error" title="The last sync failed" message={status.lastError} />}
+              {Boolean(status.lastError) && (
+                <Banner tone="error" title="The last sync failed" message={status.lastError} />
+              )}
               {lacksRecoveryData(status) && (
                 <Banner
                   title="No recent HRV or sleep"

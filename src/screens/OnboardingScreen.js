@@ -56,7 +56,9 @@ export function OnboardingScreen({ navigation }) {
           onOpenPrivacy={() => navigation.navigate('Privacy')}
         />
       )}
-      {step === 'numbers' && <NumbersStep form={numbersForm} onContinue={numbersForm.handleSubmit(showNextStep)} />}
+      {step === 'numbers' && (
+        <NumbersStep form={numbersForm} onContinue={numbersForm.handleSubmit(showNextStep)} />
+      )}
       {step === 'health' && (
         <HealthStep
           storeName={storeName}

@@ -49,15 +49,42 @@ export function SettingsScreen({ navigation }) {
           )}
         </QueryContent>
         <ListGroup>
-          <ListRow icon="person" label="Profile" description={profile && formatProfileSummary(profile)} onPress={() => navigation.navigate('Profile')} />
-          <ListRow icon="layers" iconColor="power" label="Zones" description="Power and heart rate" onPress={() => navigation.navigate('Zones')} />
-          <ListRow icon="heart" iconColor="heartRate" label="Health data" description={healthStatus && formatHealthSummary(healthStatus)} onPress={() => navigation.navigate('Health')} />
+          <ListRow
+            icon="person"
+            label="Profile"
+            description={profile && formatProfileSummary(profile)}
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <ListRow
+            icon="layers"
+            iconColor="power"
+            label="Zones"
+            description="Power and heart rate"
+            onPress={() => navigation.navigate('Zones')}
+          />
+          <ListRow
+            icon="heart"
+            iconColor="heartRate"
+            label="Health data"
+            description={healthStatus && formatHealthSummary(healthStatus)}
+            onPress={() => navigation.navigate('Health')}
+          />
         </ListGroup>
         <DisplayGroup />
         <DataGroup />
         <ListGroup>
-          <ListRow icon="lock-closed" iconColor="statusSuccess" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-          <ListRow icon="information-circle" iconColor="other" label="About Formline" onPress={() => navigation.navigate('About')} />
+          <ListRow
+            icon="lock-closed"
+            iconColor="statusSuccess"
+            label="Privacy"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="information-circle"
+            iconColor="other"
+            label="About Formline"
+            onPress={() => navigation.navigate('About')}
+          />
         </ListGroup>
       </ScrollContent>
     </Screen>

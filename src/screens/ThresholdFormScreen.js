@@ -10,7 +10,9 @@ export function ThresholdFormScreen({ route }) {
   return (
     <Screen>
       <StackHeader title={thresholdId ? 'Edit thresholds' : 'New thresholds'} isForm />
-      <AthleteContent>{(athlete) => <ThresholdForm {...athlete} thresholdId={thresholdId} today={today} />}</AthleteContent>
+      <AthleteContent>
+        {(athlete) => <ThresholdForm {...athlete} thresholdId={thresholdId} today={today} />}
+      </AthleteContent>
     </Screen>
   );
 }

@@ -17,9 +17,23 @@ export function ZonesScreen({ navigation }) {
     const { ftpW, thresholdHr, runFtpW } = findThresholdForDate(thresholds, today);
     return (
       <>
-        <ZoneTable kind="power" title="Ride power" thresholdName="FTP" thresholdValue={ftpW} emptyMessage="Add your FTP to see power zones." />
-        <ZoneTable kind="hr" title="Heart rate" thresholdName="Threshold" thresholdValue={thresholdHr} emptyMessage="Add your threshold HR to see heart-rate zones." />
-        {runFtpW !== null && <ZoneTable kind="power" title="Run power" thresholdName="Run FTP" thresholdValue={runFtpW} />}
+        <ZoneTable
+          kind="power"
+          title="Ride power"
+          thresholdName="FTP"
+          thresholdValue={ftpW}
+          emptyMessage="Add your FTP to see power zones."
+        />
+        <ZoneTable
+          kind="hr"
+          title="Heart rate"
+          thresholdName="Threshold"
+          thresholdValue={thresholdHr}
+          emptyMessage="Add your threshold HR to see heart-rate zones."
+        />
+        {runFtpW !== null && (
+          <ZoneTable kind="power" title="Run power" thresholdName="Run FTP" thresholdValue={runFtpW} />
+        )}
       </>
     );
   }
@@ -34,7 +48,11 @@ export function ZonesScreen({ navigation }) {
         <QueryContent query={thresholdsQuery} skeletonHeights={[186, 186]}>
           {renderTables}
         </QueryContent>
-        <Button variant="secondary" label="Change thresholds" onPress={() => navigation.navigate('Thresholds')} />
+        <Button
+          variant="secondary"
+          label="Change thresholds"
+          onPress={() => navigation.navigate('Thresholds')}
+        />
       </ScrollContent>
     </Screen>
   );

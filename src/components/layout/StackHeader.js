@@ -5,14 +5,14 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** The header of a pushed screen: Back (or Cancel on a form), a centred `title`, and `children` as actions. */
-export function StackHeader({ title, isForm = false, children }) {
+export function StackHeader({ title, isForm = false, onBack, children }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <IconButton
         icon={isForm ? 'close' : 'chevron-back'}
         label={isForm ? 'Cancel' : 'Back'}
-        onPress={() => navigation.goBack()}
+        onPress={onBack ?? (() => navigation.goBack())}
       />
       <View style={styles.title}>
         {Boolean(title) && (

@@ -23,7 +23,11 @@ export function HealthStep({ storeName, isStoreMissing, isBusy, onConnect, onSki
         message={`With ${storeName}, Formline knows each morning how ready you are to train. Importing and typing work without it.`}
       />
       {isStoreMissing && (
-        <Banner tone="info" title={`${storeName} isn’t available on this phone`} message="Settings shows what you can do about it." />
+        <Banner
+          tone="info"
+          title={`${storeName} isn’t available on this phone`}
+          message="Settings shows what you can do about it."
+        />
       )}
       <HealthDataList />
     </FormContent>

@@ -16,7 +16,12 @@ import { StepIntro } from './StepIntro';
 import { ThresholdHrHelp } from './ThresholdHrHelp';
 
 export function NumbersStep({ form, onContinue }) {
-  const { control, setValue, trigger, formState: { isSubmitted } } = form;
+  const {
+    control,
+    setValue,
+    trigger,
+    formState: { isSubmitted },
+  } = form;
   const inputs = useWatch({ control });
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [isStartingFitnessOpen, setIsStartingFitnessOpen] = useState(inputs.startingWeeklyHours !== '');
@@ -35,13 +40,22 @@ export function NumbersStep({ form, onContinue }) {
 
   return (
     <FormContent footer={<Button label="Continue" onPress={onContinue} />}>
-      <StepIntro title="Your numbers" message="They set your zones and training stress. You can change them at any time." />
+      <StepIntro
+        title="Your numbers"
+        message="They set your zones and training stress. You can change them at any time."
+      />
       <FieldRow>
         <NumberField control={control} name="ftpW" label="FTP (optional)" unit="W" />
         <WeightField control={control} units={inputs.units} />
       </FieldRow>
       <FieldRow>
-        <NumberField control={control} name="thresholdHr" label="Threshold HR" unit="bpm" dependentNames={['maxHr']} />
+        <NumberField
+          control={control}
+          name="thresholdHr"
+          label="Threshold HR"
+          unit="bpm"
+          dependentNames={['maxHr']}
+        />
         <NumberField control={control} name="maxHr" label="Max HR" unit="bpm" />
       </FieldRow>
       <FieldRow>
@@ -57,7 +71,12 @@ export function NumbersStep({ form, onContinue }) {
           onClose={() => setIsHelpOpen(false)}
         />
       ) : (
-        <Button variant="link" label="Don’t know your threshold HR?" style={styles.link} onPress={() => setIsHelpOpen(true)} />
+        <Button
+          variant="link"
+          label="Don’t know your threshold HR?"
+          style={styles.link}
+          onPress={() => setIsHelpOpen(true)}
+        />
       )}
       <ZoneTable
         kind="hr"
@@ -69,7 +88,12 @@ export function NumbersStep({ form, onContinue }) {
       {isStartingFitnessOpen ? (
         <StartingFitnessCard control={control} />
       ) : (
-        <Button variant="link" label="Already training? Set a starting fitness" style={styles.link} onPress={() => setIsStartingFitnessOpen(true)} />
+        <Button
+          variant="link"
+          label="Already training? Set a starting fitness"
+          style={styles.link}
+          onPress={() => setIsStartingFitnessOpen(true)}
+        />
       )}
     </FormContent>
   );

@@ -8,7 +8,12 @@ export function StepHeader({ stepIndex, stepCount, onBack }) {
   return (
     <View style={styles.header}>
       {stepIndex > 0 && <IconButton icon="chevron-back" label="Back" style={styles.back} onPress={onBack} />}
-      <View accessible role="progressbar" aria-label={`Step ${stepIndex + 1} of ${stepCount}`} style={styles.bars}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={`Step ${stepIndex + 1} of ${stepCount}`}
+        style={styles.bars}
+      >
         {Array.from({ length: stepCount }, (_, barIndex) => (
           <View key={barIndex} style={styles.bar}>
             <ProgressBar fraction={barIndex <= stepIndex ? 1 : 0} />
@@ -20,7 +25,12 @@ export function StepHeader({ stepIndex, stepCount, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+  },
   back: { marginLeft: -SPACING.md },
   bars: { flex: 1, flexDirection: 'row', gap: 6 },
   bar: { flex: 1 },

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { ageField } from '../../forms/onboardingForm';
-import { estimateMaxHr, estimateThresholdHr, THRESHOLD_PERCENT_OF_MAX_HR } from '../../metrics/heartRateEstimates';
+import {
+  estimateMaxHr,
+  estimateThresholdHr,
+  THRESHOLD_PERCENT_OF_MAX_HR,
+} from '../../metrics/heartRateEstimates';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -37,11 +41,22 @@ export function ThresholdHrHelp({ maxHr, onEstimate, onClose }) {
         {`Until then, ${THRESHOLD_PERCENT_OF_MAX_HR}% of your max HR is a fair estimate.`}
       </AppText>
       {maxHr ? (
-        <Button variant="secondary" label={`Use ${estimateThresholdHr(maxHr)} bpm`} onPress={() => applyMaxHr(maxHr)} />
+        <Button
+          variant="secondary"
+          label={`Use ${estimateThresholdHr(maxHr)} bpm`}
+          onPress={() => applyMaxHr(maxHr)}
+        />
       ) : (
         <>
           <Field label="Age" hint="Only used to estimate your max HR. It isn’t saved." error={ageError}>
-            <Input aria-label="Age" inputMode="numeric" unit="years" value={ageText} hasError={Boolean(ageError)} onChangeText={setAgeText} />
+            <Input
+              aria-label="Age"
+              inputMode="numeric"
+              unit="years"
+              value={ageText}
+              hasError={Boolean(ageError)}
+              onChangeText={setAgeText}
+            />
           </Field>
           <Button variant="secondary" label="Estimate from my age" onPress={applyAge} />
         </>

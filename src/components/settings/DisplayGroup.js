@@ -25,7 +25,12 @@ export function DisplayGroup() {
           <UnitsControl value={currentUnits} onChange={(units) => profileUpdate.mutate({ units })} />
         </Field>
         <Field label="Theme">
-          <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={themePreference}
+            onChange={setThemePreference}
+          />
         </Field>
       </View>
     </ListGroup>

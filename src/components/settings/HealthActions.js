@@ -20,17 +20,30 @@ export function HealthActions({ permission }) {
   }
 
   if (permission === HEALTH_PERMISSION.unavailable) {
-    return Platform.OS === 'android' && <Button label="Get Health Connect" onPress={() => systemSettings.mutate()} />;
+    return (
+      Platform.OS === 'android' && (
+        <Button label="Get Health Connect" onPress={() => systemSettings.mutate()} />
+      )
+    );
   }
   const isNotRequested = permission === HEALTH_PERMISSION.notRequested;
   return (
     <>
       {isNotRequested || permission === HEALTH_PERMISSION.denied ? (
-        <Button label={isNotRequested ? 'Connect' : 'Ask again'} isBusy={permissionRequest.isPending} onPress={() => permissionRequest.mutate()} />
+        <Button
+          label={isNotRequested ? 'Connect' : 'Ask again'}
+          isBusy={permissionRequest.isPending}
+          onPress={() => permissionRequest.mutate()}
+        />
       ) : (
         <Button label="Sync now" icon="sync" isBusy={sync.isPending} onPress={syncNow} />
       )}
-      <Button variant="secondary" icon="open-outline" label="Open system settings" onPress={() => systemSettings.mutate()} />
+      <Button
+        variant="secondary"
+        icon="open-outline"
+        label="Open system settings"
+        onPress={() => systemSettings.mutate()}
+      />
     </>
   );
 }

@@ -2,9 +2,24 @@ import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
 const DATA_TYPES = [
-  { icon: 'pulse', iconColor: 'statusSuccess', label: 'HRV and sleep', description: 'For your daily recovery score' },
-  { icon: 'stopwatch', iconColor: 'ctl', label: 'Workouts', description: 'With heart rate, power and distance, for your load' },
-  { icon: 'heart', iconColor: 'heartRate', label: 'Resting heart rate', description: 'For your recovery trends' },
+  {
+    icon: 'pulse',
+    iconColor: 'statusSuccess',
+    label: 'HRV and sleep',
+    description: 'For your daily recovery score',
+  },
+  {
+    icon: 'stopwatch',
+    iconColor: 'ctl',
+    label: 'Workouts',
+    description: 'With heart rate, power and distance, for your load',
+  },
+  {
+    icon: 'heart',
+    iconColor: 'heartRate',
+    label: 'Resting heart rate',
+    description: 'For your recovery trends',
+  },
   { icon: 'scale', iconColor: 'atl', label: 'Weight', description: 'For your cycling VO₂max' },
 ];
 

@@ -30,7 +30,9 @@ export function ProfileForm({ profile, thresholds }) {
   }
 
   return (
-    <FormContent footer={<Button label="Save" isBusy={saving.isPending} onPress={handleSubmit(saveValues)} />}>
+    <FormContent
+      footer={<Button label="Save" isBusy={saving.isPending} onPress={handleSubmit(saveValues)} />}
+    >
       <SportsField control={control} label="Sports" />
       <FieldRow>
         <NumberField control={control} name="maxHr" label="Max HR" unit="bpm" />

@@ -23,8 +23,20 @@ export function StartingFitnessCard({ control }) {
         start from zero.
       </AppText>
       <FieldRow>
-        <NumberField control={control} name="startingWeeklyHours" label="Weekly training" unit="h" allowsDecimals />
-        <Stat label="Starting CTL" value={formatNumber(ctl, 1)} color="ctl" glossaryKey="ctl" style={styles.result} />
+        <NumberField
+          control={control}
+          name="startingWeeklyHours"
+          label="Weekly training"
+          unit="h"
+          allowsDecimals
+        />
+        <Stat
+          label="Starting CTL"
+          value={formatNumber(ctl, 1)}
+          color="ctl"
+          glossaryKey="ctl"
+          style={styles.result}
+        />
       </FieldRow>
     </Card>
   );

@@ -58,7 +58,9 @@ export function ThresholdForm({ thresholdId, thresholds, profile, today }) {
   }
 
   return (
-    <FormContent footer={<Button label="Save" isBusy={saving.isPending} onPress={handleSubmit(saveValues)} />}>
+    <FormContent
+      footer={<Button label="Save" isBusy={saving.isPending} onPress={handleSubmit(saveValues)} />}
+    >
       {draft.effectiveFrom === EARLIEST_DATE ? (
         <Banner
           tone="info"
@@ -76,8 +78,20 @@ export function ThresholdForm({ thresholdId, thresholds, profile, today }) {
         />
       )}
       <FieldRow>
-        <NumberField control={control} name="ftpW" label="FTP (optional)" unit="W" hint="Scores rides with power." />
-        <NumberField control={control} name="thresholdHr" label="Threshold HR" unit="bpm" hint="Scores every sport." />
+        <NumberField
+          control={control}
+          name="ftpW"
+          label="FTP (optional)"
+          unit="W"
+          hint="Scores rides with power."
+        />
+        <NumberField
+          control={control}
+          name="thresholdHr"
+          label="Threshold HR"
+          unit="bpm"
+          hint="Scores every sport."
+        />
       </FieldRow>
       <DurationField
         control={control}
@@ -99,7 +113,13 @@ export function ThresholdForm({ thresholdId, thresholds, profile, today }) {
         hint="Your pace in a hard 30-minute swim. Scores swims without heart rate."
       />
       {draft.id !== null && thresholds.length > 1 && (
-        <Button variant="destructiveLink" icon="trash-outline" label="Delete thresholds" isBusy={deletion.isPending} onPress={confirmDeletion} />
+        <Button
+          variant="destructiveLink"
+          icon="trash-outline"
+          label="Delete thresholds"
+          isBusy={deletion.isPending}
+          onPress={confirmDeletion}
+        />
       )}
     </FormContent>
   );

@@ -13,15 +13,17 @@ export function ThresholdHistory({ thresholds, today, units, onSelect }) {
     return joinDetails(threshold === currentThreshold && 'In effect', coversEarlierDates && 'Also before');
   }
 
-  return [...thresholds].reverse().map((threshold) => (
-    <ThresholdCard
-      key={threshold.id}
-      icon="calendar-outline"
-      title={formatThresholdTitle(threshold)}
-      detail={formatDetail(threshold)}
-      threshold={threshold}
-      units={units}
-      onPress={() => onSelect(threshold)}
-    />
-  ));
+  return [...thresholds]
+    .reverse()
+    .map((threshold) => (
+      <ThresholdCard
+        key={threshold.id}
+        icon="calendar-outline"
+        title={formatThresholdTitle(threshold)}
+        detail={formatDetail(threshold)}
+        threshold={threshold}
+        units={units}
+        onPress={() => onSelect(threshold)}
+      />
+    ));
 }

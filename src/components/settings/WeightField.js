@@ -4,5 +4,7 @@ import { NumberField } from '../form/NumberField';
 /** The field `weightKg`, typed in `units`. */
 export function WeightField({ control, units, hint }) {
   const unit = getUnit('weight', units).label;
-  return <NumberField control={control} name="weightKg" label="Weight" unit={unit} hint={hint} allowsDecimals />;
+  return (
+    <NumberField control={control} name="weightKg" label="Weight" unit={unit} hint={hint} allowsDecimals />
+  );
 }

@@ -4,7 +4,9 @@ import { formatDate } from '../../utils/formatDates';
 import { formatNumber, measurePaceOrSpeed } from '../../utils/formatNumbers';
 
 export function formatThresholdTitle({ effectiveFrom }) {
-  return effectiveFrom === EARLIEST_DATE ? 'From the start' : `From ${formatDate(effectiveFrom, 'dayMonthYear')}`;
+  return effectiveFrom === EARLIEST_DATE
+    ? 'From the start'
+    : `From ${formatDate(effectiveFrom, 'dayMonthYear')}`;
 }
 
 /** Lists a `{ label, value, unit }` for each value that `threshold` has. */
