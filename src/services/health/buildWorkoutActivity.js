@@ -11,6 +11,8 @@ const MAX_MOVING_TO_ELAPSED_RATIO = 1.05;
 const MAX_DISTANCE_SPREAD_SEC = 10 * SEC_PER_MIN;
 // A distance sample that covers this fraction of the workout is the writing app's total.
 const TOTAL_SAMPLE_COVERAGE = 0.9;
+// storeActivity derives heart rate and power from the stream.
+const NO_SUMMARY = { avgHr: null, maxHr: null, avgPowerW: null, normPowerW: null, recordedFtpW: null };
 
 const getLengthSec = ({ startSec, endSec }) => endSec - startSec;
 const compareStarts = (first, second) => first.startSec - second.startSec;
@@ -116,13 +118,9 @@ export function buildWorkoutActivity(workout, series) {
     durationSec: elapsedSec > MAX_MOVING_SEC ? movingSec : elapsedSec,
     movingSec,
     distanceM: workout.distanceM || distance.totalM,
-    avgHr: null,
-    maxHr: null,
-    avgPowerW: null,
-    normPowerW: null,
+    ...NO_SUMMARY,
     rpe: null,
     notes: '',
-    recordedFtpW: null,
     laps: [],
     stream: buildStream({ records: levelRecords.concat(distance.records), timerIntervals }),
   };

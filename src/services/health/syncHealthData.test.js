@@ -7,6 +7,7 @@ import {
 import {
   buildPointSample,
   buildSleepSample,
+  buildWorkout,
   createSyncContext,
   findWellnessDay,
   getLocalInstant,
@@ -210,3 +211,21 @@ test('overlapping calls share one read', async () => {
   expect(results.map(({ sampleCount }) => sampleCount)).toEqual([1, 1]);
   expect(readSince).toHaveBeenCalledTimes(1);
 });
+
+test.each(['readSince', 'readWorkoutSeries'])(
+  'a sync writes nothing after the data is deleted during %s',
+  async (method) => {
+    const context = await createSyncContext({ samples: [EIGHT_HOUR_NIGHT], workouts: [buildWorkout()] });
+    const tableNames = Object.keys(await readAllTables(context));
+    const read = context.healthSource[method];
+    context.healthSource[method] = async (...parameters) => {
+      await context.database.runTransaction((transaction) =>
+        transaction.execAsync(tableNames.map((name) => `DELETE FROM ${name};`).join('')),
+      );
+      return read(...parameters);
+    };
+
+    expect((await syncHealthData(context)).status).toBe('skipped');
+    expect(Object.values(await readAllTables(context)).flat()).toEqual([]);
+  },
+);
