@@ -1,0 +1,84 @@
+import { writeFile } from 'node:fs/promises';
+import {
+  openActivity,
+  openEditForm,
+  openManualForm,
+  shareCardImage,
+  swipeLeft,
+} from '../support/activitySteps';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+const UNRATED_WORKOUT = { sport: 'other', movingSec: 2700, startAt: new Date(2027, 0, 12, 6).toISOString() };
+
+test('activity list', async ({ app, page }) => {
+  await app.openSampleAthlete({ dayCount: 14 });
+  await app.openTab('Activities');
+  await page.getByRole('radio', { name: 'Other' }).tap();
+  await captureScreen(page, 'activities-no-match');
+  await app.tapButton('Show all activities');
+  await app.addActivities(UNRATED_WORKOUT);
+  await captureScreen(page, 'activities');
+  await app.tapButton('Rate your effort');
+  await captureScreen(page, 'activities-rating');
+  await app.tapButton('Cancel');
+  await swipeLeft(page, app.getByLabel(/^Evening ride/).first());
+  await captureScreen(page, 'activities-delete');
+  await app.tapButton('Cancel');
+  await openEditForm(app, /^Evening ride/);
+  await captureScreen(page, 'activity-form-imported');
+});
+
+test('manual entry', async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.openTab('Activities');
+  await captureScreen(page, 'activities-empty');
+  await app.tapButton('Add activity');
+  await captureScreen(page, 'activities-menu');
+  await app.tapButton('Cancel');
+  await app.addActivities({ avgHr: 140, startAt: new Date(2027, 0, 12, 6).toISOString() });
+  await openManualForm(app);
+  await captureScreen(page, 'activity-form');
+  await app.fillFields({ Distance: '5000', 'Average HR': '15', 'Average power': '2500' });
+  await app.tapButton('Save');
+  await captureScreen(page, 'activity-form-invalid');
+  await app.fillFields({
+    'Duration, hours': '1',
+    Distance: '32.5',
+    'Average HR': '146',
+    'Average power': '215',
+  });
+  await page.getByRole('radio', { name: '6 of 10' }).tap();
+  await captureScreen(page, 'activity-form-filled');
+  await app.tapButton('Save');
+  await captureScreen(page, 'activity-form-match');
+});
+
+test('share cards', async ({ app, page }) => {
+  await app.openSampleAthlete({ dayCount: 6 });
+  await app.addActivities(
+    { ...UNRATED_WORKOUT, rpe: 7 },
+    { avgPowerW: 215, distanceM: 32_500, rpe: 6, startAt: new Date(2027, 0, 11, 12).toISOString() },
+    { ...UNRATED_WORKOUT, startAt: new Date(2027, 0, 11, 23).toISOString() },
+  );
+  const rowNames = {
+    ride: /^Evening ride/,
+    run: /^Morning run/,
+    swim: /^\w+ swim/,
+    manual: /^Lunch ride/,
+    effort: /^Morning workout/,
+    unrated: /^Night workout/,
+  };
+  for (const [name, rowName] of Object.entries(rowNames)) {
+    await openActivity(app, rowName);
+    await app.tapButton('Share card');
+    if (name === 'ride') await captureScreen(page, 'share-card');
+    for (const themeName of ['Dark', 'Light']) {
+      await page.getByRole('radio', { name: themeName }).tap();
+      const { bytes } = await shareCardImage(app, page);
+      await writeFile(`build/screenshots/share-image-${name}-${themeName.toLowerCase()}.png`, bytes);
+    }
+    await app.tapButton('Back');
+    await app.tapButton('Back');
+  }
+});

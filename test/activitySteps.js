@@ -1,0 +1,14 @@
+// Steps that the screen tests of the Activities tab share.
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderOnboardedApp } from './renderApp';
+
+/** Takes the parameters of renderOnboardedApp, and resolves its context. */
+export async function openActivitiesTab(seedData, options) {
+  const context = await renderOnboardedApp(seedData, options);
+  await userEvent.press(screen.getByLabelText('Activities'));
+  return context;
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
