@@ -1,8 +1,8 @@
 // Renders the app icons and splash images from assets/images/mark.svg.
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('./findChromium');
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../assets/images');
 const PINK = '#FF5C93';
@@ -40,9 +40,7 @@ async function renderImage(
 
 async function renderBrandImages() {
   const markSvg = fs.readFileSync(path.join(IMAGE_DIRECTORY, 'mark.svg'), 'utf8');
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) await renderImage(page, markSvg, image);

@@ -1,5 +1,7 @@
 // Converts one FIT session to a plain activity.
-import { EARLIEST_DATE, MS_PER_SEC } from '../constants/time';
+import { FTP_W } from '../constants/limits';
+import { MS_PER_SEC } from '../constants/time';
+import { isValidStart } from '../metrics/activityTiming';
 import { UserFacingError } from '../utils/UserFacingError';
 import { FIT_ERROR_MESSAGES } from './errorMessages';
 import { isInRange, readDistance, readHr, readPositiveNumber, readPower, readUnixSec } from './fieldValues';
@@ -20,8 +22,6 @@ const EQUIPMENT_SPORTS = new Map([
 ]);
 const INDOOR_SUB_SPORT_PATTERN = /^(indoor_|(treadmill|spin|virtual_activity|elliptical|stair_climbing)$)/;
 const MAX_LAP_TO_SESSION_RATIO = 1.05;
-const MIN_FTP_W = 50;
-const MAX_FTP_W = 600;
 // `workout_rpe` is RPE × 10. A value below 10 comes from an app that does not scale it.
 const RPE_SCALE = 10;
 
@@ -43,7 +43,7 @@ function readRpe(session) {
 function readRecordedFtp({ session, part }) {
   const zonesTarget = part.sessions.length === 1 ? part.zones_target : null;
   const ftpW = readPower(session.threshold_power) ?? readPower(zonesTarget?.functional_threshold_power);
-  return ftpW >= MIN_FTP_W && ftpW <= MAX_FTP_W ? ftpW : null;
+  return ftpW >= FTP_W.min && ftpW <= FTP_W.max ? ftpW : null;
 }
 
 /** A lap belongs to the session that contains its midpoint, since its start may be a second early. */
@@ -74,8 +74,7 @@ function measureStreamDistance(stream) {
 export function convertSession(entry, { strapHrBySecond, now }) {
   const { session, startSec } = entry;
   const start = new Date(startSec * MS_PER_SEC);
-  if (start < new Date(EARLIEST_DATE) || start > now)
-    throw new UserFacingError(FIT_ERROR_MESSAGES.invalidStart);
+  if (!isValidStart(start, now)) throw new UserFacingError(FIT_ERROR_MESSAGES.invalidStart);
 
   const { sport, isIndoor } = readSport(entry);
   const { movingSec, durationSec, stream } = readSessionTiming(entry, strapHrBySecond);

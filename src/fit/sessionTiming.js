@@ -1,5 +1,7 @@
 // Decides a session's durations and stream. Timer time, elapsed time and timer events can each be wrong.
-import { SEC_PER_HOUR, SEC_PER_MIN } from '../constants/time';
+import { ACTIVITY_DURATION_SEC } from '../constants/limits';
+import { SEC_PER_HOUR } from '../constants/time';
+import { chooseDurationSec, isValidTimerTime } from '../metrics/activityTiming';
 import { buildStream, MAX_HOLD_SEC } from '../metrics/stream';
 import { UserFacingError } from '../utils/UserFacingError';
 import { FIT_ERROR_MESSAGES } from './errorMessages';
@@ -13,15 +15,13 @@ import {
   readTimerEvents,
 } from './timerIntervals';
 
-const MAX_MOVING_SEC = 24 * SEC_PER_HOUR;
-const MAX_TIMER_TO_ELAPSED_RATIO = 1.05;
 // A longer gap between records is an unrecorded pause or a clock jump, and has no samples.
 const MAX_RECORD_GAP_SEC = SEC_PER_HOUR;
 
 function readDeclaredDurations(session) {
   const elapsedSec = readPositiveNumber(session.total_elapsed_time);
-  const maxTimerSec = elapsedSec === null ? undefined : elapsedSec * MAX_TIMER_TO_ELAPSED_RATIO;
-  return { elapsedSec, timerSec: readPositiveNumber(session.total_timer_time, maxTimerSec) };
+  const timerSec = readPositiveNumber(session.total_timer_time);
+  return { elapsedSec, timerSec: isValidTimerTime(timerSec, elapsedSec) ? timerSec : null };
 }
 
 /** Some apps write timer time as elapsed time, so the last record may be later than `declaredEndSec`. */
@@ -55,17 +55,16 @@ export function readSessionTiming({ session, part, range }, strapHrBySecond) {
   const records = mergeStrapHeartRate(deviceRecords, strapHrBySecond, strapRange);
 
   const movingSec = Math.round(timerSec ?? (countRecordedSeconds(records, runningIntervals) || elapsedSec));
-  if (movingSec < SEC_PER_MIN) throw new UserFacingError(FIT_ERROR_MESSAGES.tooShort);
-  if (movingSec > MAX_MOVING_SEC) throw new UserFacingError(FIT_ERROR_MESSAGES.tooLong);
+  if (movingSec < ACTIVITY_DURATION_SEC.min) throw new UserFacingError(FIT_ERROR_MESSAGES.tooShort);
+  if (movingSec > ACTIVITY_DURATION_SEC.max) throw new UserFacingError(FIT_ERROR_MESSAGES.tooLong);
 
   const timerIntervals = intersectIntervals(
     runningIntervals,
     listRecordedIntervals(records, MAX_RECORD_GAP_SEC),
   );
-  const hasValidElapsedTime = elapsedSec >= SEC_PER_MIN && elapsedSec <= MAX_MOVING_SEC;
   return {
     movingSec,
-    durationSec: hasValidElapsedTime ? Math.round(elapsedSec) : movingSec,
+    durationSec: chooseDurationSec(elapsedSec, movingSec),
     stream: buildStream({ records, timerIntervals }),
   };
 }

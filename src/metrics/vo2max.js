@@ -1,11 +1,13 @@
 // VO2max in ml/kg/min: from the best 5-minute power of a ride, or the best 12-minute distance of a run.
+import { RUN_TEST_DURATION_SEC } from './bestEfforts';
+
 const MIN_VO2MAX = 20;
 const MAX_VO2MAX = 90;
 
 /** The best effort that the estimate of each sport uses. */
 export const VO2MAX_EFFORT_TYPES = {
   ride: { kind: 'power', target: 300 },
-  run: { kind: 'distance', target: 720 },
+  run: { kind: 'distance', target: RUN_TEST_DURATION_SEC },
 };
 
 /** Returns the estimate, or null when the effort is missing or the result is outside 20–90. */

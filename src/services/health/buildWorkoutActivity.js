@@ -1,12 +1,14 @@
 // Converts a health store workout and its series to a plain activity.
-import { EARLIEST_DATE, MS_PER_SEC, SEC_PER_HOUR, SEC_PER_MIN } from '../../constants/time';
+import { MS_PER_SEC, SEC_PER_MIN } from '../../constants/time';
+import {
+  chooseDurationSec,
+  isValidDuration,
+  isValidStart,
+  isValidTimerTime,
+} from '../../metrics/activityTiming';
 import { buildStream } from '../../metrics/stream';
-import { toLocalDate } from '../../utils/dates';
 import { clampValue, sumValues } from '../../utils/numbers';
 
-const MIN_MOVING_SEC = SEC_PER_MIN;
-const MAX_MOVING_SEC = 24 * SEC_PER_HOUR;
-const MAX_MOVING_TO_ELAPSED_RATIO = 1.05;
 // A longer distance sample counts in the total only: spreading it would invent an even pace.
 const MAX_DISTANCE_SPREAD_SEC = 10 * SEC_PER_MIN;
 // A distance sample that covers this fraction of the workout is the writing app's total.
@@ -37,9 +39,7 @@ function computeTimer(workout) {
     resumeSec = Math.max(resumeSec, pause.endSec);
   }
 
-  const hasValidTimerTime =
-    workout.movingSec > 0 && workout.movingSec <= elapsedSec * MAX_MOVING_TO_ELAPSED_RATIO;
-  const movingSec = hasValidTimerTime
+  const movingSec = isValidTimerTime(workout.movingSec, elapsedSec)
     ? Math.round(workout.movingSec)
     : sumValues(timerIntervals.map(getLengthSec));
   return { elapsedSec, movingSec, timerIntervals };
@@ -47,9 +47,7 @@ function computeTimer(workout) {
 
 /** A valid workout lasts 1 minute to 24 hours and starts between 2000 and `now`. */
 export function isValidWorkout(workout, now) {
-  const { movingSec } = computeTimer(workout);
-  const hasValidStart = toLocalDate(workout.startAt) >= EARLIEST_DATE && new Date(workout.startAt) <= now;
-  return hasValidStart && movingSec >= MIN_MOVING_SEC && movingSec <= MAX_MOVING_SEC;
+  return isValidStart(new Date(workout.startAt), now) && isValidDuration(computeTimer(workout).movingSec);
 }
 
 /** Converts points to seconds since the workout's start, in ascending order. */
@@ -115,7 +113,7 @@ export function buildWorkoutActivity(workout, series) {
     sport: workout.sport,
     isIndoor: workout.isIndoor,
     startAt: workout.startAt,
-    durationSec: elapsedSec > MAX_MOVING_SEC ? movingSec : elapsedSec,
+    durationSec: chooseDurationSec(elapsedSec, movingSec),
     movingSec,
     distanceM: workout.distanceM || distance.totalM,
     ...NO_SUMMARY,
