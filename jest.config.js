@@ -22,6 +22,8 @@ function createPhoneProject(platform) {
     testMatch: [`<rootDir>/src/${PHONE_TEST_DIRECTORIES}/**/*.test.js`],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver',
+    // The presets transform no .mjs file, which is the format of the d3 packages.
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup', '<rootDir>/test/setUpPhoneTests.js'],
     transformIgnorePatterns: [

@@ -20,7 +20,7 @@ test('acceptance check 11: FTP 700 blocks the save', async ({ app }) => {
 
 test('the answers of onboarding are in Settings after a reload', async ({ app }) => {
   await fillOnboarding(app, { sports: ['Run', 'Swim'], numbers: { Weight: '160,5' } });
-  await app.getByText('Imperial').tap();
+  await app.getByText('lb, mi').tap();
   await app.tapButton('Continue');
   await app.tapButton('Connect health data');
   await app.openTab('Settings');

@@ -66,7 +66,7 @@ test('choosing imperial units revalidates the weight in pounds', async () => {
   await openNumbersStep({ ...VALID_NUMBERS, Weight: '210' });
   await pressButton('Continue');
   await screen.findByText('Weight must be 30–200 kg');
-  await userEvent.press(screen.getByRole('radio', { name: 'Imperial' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'lb, mi' }));
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

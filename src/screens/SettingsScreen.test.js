@@ -6,7 +6,7 @@ test('imperial units apply to the weight and the threshold pace', async () => {
   await renderSettings({ threshold: { runThresholdPaceSecPerKm: 300 } });
   await userEvent.press(await screen.findByRole('radio', { name: 'Imperial' }));
   expect(await screen.findByText('Ride · 154.3 lb')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Run pace: 8:03 /mi')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Run /mi: 8:03')).toBeOnTheScreen();
 });
 
 test('the theme preference is stored', async () => {

@@ -61,7 +61,7 @@ export function NumbersStep({ form, onContinue }) {
       <FieldRow>
         <NumberField control={control} name="restingHr" label="Resting HR" unit="bpm" />
         <Field label="Units">
-          <UnitsControl value={inputs.units} onChange={(units) => setInputs({ units })} />
+          <UnitsControl isCompact value={inputs.units} onChange={(units) => setInputs({ units })} />
         </Field>
       </FieldRow>
       {isHelpOpen ? (

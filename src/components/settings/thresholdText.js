@@ -14,13 +14,15 @@ export function listThresholdStats(threshold, units) {
   const buildNumberStat = (label, value, unit) => value && { label, value: formatNumber(value), unit };
   function buildPaceStat(label, sport) {
     const speedMps = getThresholdSpeed(threshold, sport);
-    return speedMps && { label, ...measurePaceOrSpeed(speedMps, units, sport) };
+    const { value, unit } = measurePaceOrSpeed(speedMps, units, sport);
+    // "/100 yd" does not fit beside the figure in a third of a small phone.
+    return speedMps && { label: `${label} ${unit}`, value };
   }
   return [
     buildNumberStat('FTP', threshold.ftpW, 'W'),
     buildNumberStat('Threshold HR', threshold.thresholdHr, 'bpm'),
-    buildPaceStat('Run pace', 'run'),
+    buildPaceStat('Run', 'run'),
     buildNumberStat('Run FTP', threshold.runFtpW, 'W'),
-    buildPaceStat('Swim pace', 'swim'),
+    buildPaceStat('Swim', 'swim'),
   ].filter(Boolean);
 }
