@@ -3,11 +3,12 @@ import { replaceRows } from './rows';
 
 const COLUMNS = ['key', 'metric', 'startAt', 'endAt', 'value', 'source'];
 
-/** Returns the samples that end at or after `fromAt`, in order of start. */
-export function listHealthSamples(connection, fromAt) {
-  return connection.getAllAsync('SELECT * FROM HealthSample WHERE endAt >= ? ORDER BY startAt, key', [
-    fromAt,
-  ]);
+/** Returns the samples that end from `fromAt` to `toAt`, in order of start. */
+export function listHealthSamples(connection, fromAt, toAt) {
+  return connection.getAllAsync(
+    'SELECT * FROM HealthSample WHERE endAt BETWEEN ? AND ? ORDER BY startAt, key',
+    [fromAt, toAt],
+  );
 }
 
 export function writeHealthSamples(transaction, samples) {

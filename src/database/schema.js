@@ -152,7 +152,9 @@ CREATE TABLE Recommendation (
   zone INTEGER NOT NULL,
   durationMin INTEGER NOT NULL,
   targetTss REAL NOT NULL,
-  reason TEXT NOT NULL
+  reason TEXT NOT NULL,
+  scale TEXT NOT NULL CHECK (scale IN ('power', 'hr', 'pace')),
+  steps TEXT NOT NULL
 ) WITHOUT ROWID;
 
 CREATE TABLE ImportJob (

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useOverlay } from './useOverlay';
 
-const DISCARD_PROMPT = {
+export const DISCARD_PROMPT = {
   title: 'Discard your changes?',
   message: 'What you entered hasn’t been saved.',
   confirmLabel: 'Discard',

@@ -6,7 +6,7 @@ export const HRV_BASELINE_DAY_COUNT = 7;
 export const MIN_HRV_BASELINE_COUNT = 3;
 export const FULL_SLEEP_MIN = 480;
 const INPUT_WEIGHTS = { hrv: 40, sleep: 30, tsb: 30 };
-const BAND_MINIMUMS = [
+export const BAND_MINIMUMS = [
   { band: 'ready', minScore: 75 },
   { band: 'moderate', minScore: 50 },
   { band: 'easy', minScore: 30 },

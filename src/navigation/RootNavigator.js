@@ -6,15 +6,18 @@ import { useProfile } from '../hooks/useProfile';
 import { AboutScreen } from '../screens/AboutScreen';
 import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
 import { ActivityFormScreen } from '../screens/ActivityFormScreen';
+import { CheckInScreen } from '../screens/CheckInScreen';
 import { HealthScreen } from '../screens/HealthScreen';
 import { LapsScreen } from '../screens/LapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { RaceScreen } from '../screens/RaceScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { ShareCardScreen } from '../screens/ShareCardScreen';
 import { ThresholdFormScreen } from '../screens/ThresholdFormScreen';
 import { ThresholdsScreen } from '../screens/ThresholdsScreen';
+import { WorkoutScreen } from '../screens/WorkoutScreen';
 import { ZonesScreen } from '../screens/ZonesScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
@@ -51,6 +54,9 @@ export function RootNavigator() {
         {profile ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Recovery" component={RecoveryScreen} />
+            <Stack.Screen name="CheckIn" component={CheckInScreen} />
+            <Stack.Screen name="Workout" component={WorkoutScreen} />
             <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />
             <Stack.Screen name="ShareCard" component={ShareCardScreen} />
             <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />

@@ -7,6 +7,7 @@ import { rescoreActivities } from './rescoreActivities';
 import { takeStaleDates } from './staleDates';
 import { updateDailyLoad } from './updateDailyLoad';
 import { updateLocalDates } from './updateLocalDates';
+import { updateRecommendation } from './updateRecommendation';
 import { updateRecovery } from './updateRecovery';
 import { updateWellnessInputs } from './updateWellnessInputs';
 
@@ -37,6 +38,7 @@ export async function updateDerivedData(transaction, now) {
   const loadFromDate = findEarliestDate(staleDates.load, staleDates.scores, openDate);
   await updateDailyLoad(transaction, { fromDate: loadFromDate, today, profile });
   await updateRecovery(transaction, findEarliestDate(loadFromDate, wellness.fromDate), today);
+  await updateRecommendation(transaction, today, profile);
   await setAppState(transaction, 'derivedUntilDate', today);
 }
 

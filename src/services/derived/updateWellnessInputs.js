@@ -20,22 +20,27 @@ function hasInput({ hrvMs, sleepMin, restingHr, weightKg }) {
   return [hrvMs, sleepMin, restingHr, weightKg].some((value) => value !== null);
 }
 
+/** Resolves a Map from date to the health store's values. Only `fromDate` to `toDate` are complete. */
+export async function readSyncedInputs(connection, { fromDate, toDate, today }) {
+  // A sleep period can start on the previous date, or continue into the next one.
+  const [fromAt, toAt] = [addDaysToDate(fromDate, -1), addDaysToDate(toDate, 2)].map((date) =>
+    getStartOfDate(date).toISOString(),
+  );
+  const syncedByDate = summarizeHealthSamples(await listHealthSamples(connection, fromAt, toAt));
+  if ((await getAppState(connection, 'healthAccess')) === 'unavailable') {
+    syncedByDate.set(today, { ...syncedByDate.get(today), hrvMs: null, sleepMin: null });
+  }
+  return syncedByDate;
+}
+
 /**
  * Rebuilds the inputs of WellnessDay from `staleDate` to `today`. Returns the first rebuilt date as
  * `fromDate`, and the first date whose weight changed, or null, as `weightChangeDate`.
  */
 export async function updateWellnessInputs(transaction, staleDate, today) {
-  // A new sample can extend a sleep period that ended on the previous date, and that period can start
-  // on the date before.
+  // A new sample can extend a sleep period that ended on the previous date.
   const fromDate = addDaysToDate(staleDate, -1);
-  const samples = await listHealthSamples(
-    transaction,
-    getStartOfDate(addDaysToDate(fromDate, -1)).toISOString(),
-  );
-  const syncedByDate = summarizeHealthSamples(samples);
-  if ((await getAppState(transaction, 'healthAccess')) === 'unavailable') {
-    syncedByDate.set(today, { ...syncedByDate.get(today), hrvMs: null, sleepMin: null });
-  }
+  const syncedByDate = await readSyncedInputs(transaction, { fromDate, toDate: today, today });
   const checkInsByDate = indexItems(await listCheckIns(transaction, fromDate, today), 'date');
   const wellnessDays = [...new Set([...syncedByDate.keys(), ...checkInsByDate.keys(), today])]
     .filter((date) => date >= fromDate && date <= today)

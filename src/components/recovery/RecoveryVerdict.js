@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../AppText';
+import { BANDS, describeRecovery } from './recoveryText';
+import { ScoreRing } from './ScoreRing';
+
+/** The score ring beside the band and its reason, or above them with large text. */
+export function RecoveryVerdict({ recovery }) {
+  const isTextLarge = useIsTextLarge();
+  const { label, color } = BANDS[recovery.band];
+  return (
+    <View style={isTextLarge ? styles.column : styles.row}>
+      <ScoreRing score={recovery.score} color={color} />
+      <View style={!isTextLarge && styles.rowText}>
+        <AppText variant="subtitle" color={color}>
+          {label}
+        </AppText>
+        <AppText color="onSurfaceSecondary">{describeRecovery(recovery)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  column: { gap: SPACING.md },
+  rowText: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { computeRecovery } from '../../metrics/recovery';
+import { describeRecovery } from './recoveryText';
+
+function buildRecovery(hrvMs, sleepMin, tsb) {
+  const hrvBaseline = { meanMs: hrvMs === null ? null : 60 };
+  const result = computeRecovery({ hrvMs, hrvBaselineMs: hrvBaseline.meanMs, sleepMin, tsb });
+  return { ...result, hrvMs, hrvBaseline, sleepMin, tsb };
+}
+
+test.each([
+  [64, 450, -8, 'HRV is above your baseline and you slept well. A good day to go hard.'],
+  [60, 480, -35, 'HRV is near your baseline, but you’re carrying heavy fatigue. Steady work suits today.'],
+  [52, 300, 10, 'HRV is below your baseline and you’re short of sleep. Steady work suits today.'],
+  [
+    40,
+    200,
+    -20,
+    'HRV is well below your baseline, you’re short of sleep and you’re carrying fatigue. Your body needs a break.',
+  ],
+  [null, null, -12, 'From form alone: you’re carrying fatigue. Keep today light.'],
+  [null, null, null, 'A score needs sleep, an HRV baseline or an activity.'],
+])('HRV %s of 60, sleep %s and TSB %s read "%s"', (hrvMs, sleepMin, tsb, expectedText) => {
+  expect(describeRecovery(buildRecovery(hrvMs, sleepMin, tsb))).toBe(expectedText);
+});

@@ -1,0 +1,27 @@
+import { CTL_DAY_COUNT } from '../../metrics/dailyLoad';
+import { formatNumber } from '../../utils/formatNumbers';
+import { Banner } from '../Banner';
+
+function describeOvertraining({ startOfDay: { ctl, atl }, historyDayCount }) {
+  const ratioText = `Your fatigue is ${formatNumber(atl / ctl, 1)} times your fitness.`;
+  return historyDayCount < CTL_DAY_COUNT
+    ? `${ratioText} Fitness is still calibrating (${historyDayCount} of ${CTL_DAY_COUNT} days), so this may overstate it.`
+    : `${ratioText} Ease off for a few days.`;
+}
+
+export function LoadWarnings({ load }) {
+  return (
+    <>
+      {load.warnings.includes('highFatigue') && (
+        <Banner
+          tone="error"
+          title="High fatigue"
+          message="Your form is below −30. Rest before your next hard day."
+        />
+      )}
+      {load.warnings.includes('overtraining') && (
+        <Banner title="Risk of overtraining" message={describeOvertraining(load)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useUnits } from '../../hooks/useProfile';
+import { AddActivityButtons } from '../AddActivityButtons';
+import { CheckInRow } from '../checkIn/CheckInRow';
+import { EmptyState } from '../EmptyState';
+import { RaceCountdownCard } from '../race/RaceCountdownCard';
+import { FtpOfferCard } from './FtpOfferCard';
+import { LoadCard } from './LoadCard';
+import { LoadWarnings } from './LoadWarnings';
+import { RaceDayCard } from './RaceDayCard';
+import { RecoveryCard } from './RecoveryCard';
+import { UnratedNotice } from './UnratedNotice';
+import { WorkoutCard } from './WorkoutCard';
+
+/** The cards for the data of useToday. Recovery and the workout appear once there is an input for them. */
+export function TodayCards({ today, healthStatus }) {
+  const { date, recovery, workout, load, raceName, unratedActivities } = today;
+  const navigation = useNavigation();
+  const units = useUnits();
+  const hasRecoveryInput = recovery.score !== null || recovery.hrvMs !== null;
+  const isRaceDay = raceName !== null;
+  const openCheckIn = () => navigation.navigate('CheckIn');
+  return (
+    <>
+      {isRaceDay && <RaceDayCard raceName={raceName} onOpen={() => navigation.navigate('Race')} />}
+      {hasRecoveryInput && (
+        <RecoveryCard
+          date={date}
+          recovery={recovery}
+          healthStatus={healthStatus}
+          onOpen={() => navigation.navigate('Recovery')}
+          onCheckIn={openCheckIn}
+        />
+      )}
+      {hasRecoveryInput && !isRaceDay && (
+        <WorkoutCard workout={workout} units={units} onOpen={() => navigation.navigate('Workout')} />
+      )}
+      {!load.hasActivities && (
+        <EmptyState
+          title="Add or import activities to see your load."
+          message="Everything stays on this phone."
+        >
+          <AddActivityButtons />
+        </EmptyState>
+      )}
+      <LoadCard load={load}>
+        <LoadWarnings load={load} />
+        <UnratedNotice activities={unratedActivities} />
+      </LoadCard>
+      {!isRaceDay && <RaceCountdownCard />}
+      <FtpOfferCard />
+      {!hasRecoveryInput && <CheckInRow onPress={openCheckIn} />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+// The reason line: why today has this zone, and what lowered the workout, if anything did.
+import { REST_ZONE } from './workoutSteps';
+
+const BAND_REASONS = {
+  ready: 'You’re recovered, so today can be hard.',
+  moderate: 'You’re partly recovered, so work steadily.',
+  easy: 'You’re still recovering, so keep it easy.',
+  rest: 'Your recovery is low, so go very gently or rest.',
+  unknown: 'There’s no recovery score yet, so this follows your form alone.',
+};
+
+export function describeReason({ band, workout, isShortened, isTapered }) {
+  const { zone, steps } = workout;
+  if (isTapered && zone === REST_ZONE)
+    return 'Your race taper calls for rest, so go very gently or not at all.';
+
+  const sentences = [BAND_REASONS[band]];
+  if (isTapered) sentences.push('Your race taper lowers the workout.');
+  else if (isShortened) sentences.push(`Z${zone} time is cut to stay near your recent load.`);
+  const optionalStep = steps.find(({ kind }) => kind === 'optional');
+  if (optionalStep) sentences.push(`The last ${optionalStep.durationMin} min are optional.`);
+  return sentences.join(' ');
+}
