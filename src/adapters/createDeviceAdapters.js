@@ -11,6 +11,7 @@ import * as HealthConnect from 'react-native-health-connect';
 import { createAndroidDatePicker } from './androidDatePicker';
 import { createFileAccess } from './fileAccess';
 import { createHash } from './hash';
+import { createIncomingUrls } from './incomingUrls';
 import { createIosDatePicker } from './iosDatePicker';
 import { createShareSheet } from './shareSheet';
 import { createAndroidSystemSettings, createIosSystemSettings } from './systemSettings';
@@ -24,6 +25,7 @@ export function createDeviceAdapters() {
     hash: createHash(Crypto),
     flagStorage: AsyncStorage,
     fileAccess,
+    incomingUrls: createIncomingUrls(Linking),
     shareSheet: createShareSheet(Sharing, fileAccess),
     systemSettings: isIos
       ? createIosSystemSettings(Linking)

@@ -8,6 +8,7 @@ import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
 import { ActivityFormScreen } from '../screens/ActivityFormScreen';
 import { CheckInScreen } from '../screens/CheckInScreen';
 import { HealthScreen } from '../screens/HealthScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { LapsScreen } from '../screens/LapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
@@ -20,6 +21,7 @@ import { ThresholdsScreen } from '../screens/ThresholdsScreen';
 import { WorkoutScreen } from '../screens/WorkoutScreen';
 import { ZonesScreen } from '../screens/ZonesScreen';
 import { useTheme } from '../theme/ThemeContext';
+import { LaunchListener } from './LaunchListener';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -57,6 +59,7 @@ export function RootNavigator() {
             <Stack.Screen name="Recovery" component={RecoveryScreen} />
             <Stack.Screen name="CheckIn" component={CheckInScreen} />
             <Stack.Screen name="Workout" component={WorkoutScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="ActivityForm" component={ActivityFormScreen} />
             <Stack.Screen name="ShareCard" component={ShareCardScreen} />
             <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
@@ -78,6 +81,7 @@ export function RootNavigator() {
           navigationKey={profile ? 'app' : 'onboarding'}
         />
       </Stack.Navigator>
+      <LaunchListener isOnboarded={Boolean(profile)} />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createElement } from 'react';
 
 import { createSettableClock } from '../../dev/createSettableClock';
+import { createFakeIncomingUrls } from './createFakeIncomingUrls';
 import { createNodeFileAccess } from './nodeFileAccess';
 
 /** Implements the part of AsyncStorage's interface that concerns single keys. */
@@ -53,6 +54,7 @@ export function createNodeAdapters({ now } = {}) {
     hash: { computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex') },
     flagStorage: createMemoryFlagStorage(),
     fileAccess: createNodeFileAccess(),
+    incomingUrls: createFakeIncomingUrls(),
     shareSheet: createRecordingShareSheet(),
     systemSettings: createRecordingSystemSettings(),
     datePicker: { DateTimeInput },

@@ -2,6 +2,7 @@ import { constants, existsSync, mkdirSync, mkdtempSync, readdirSync, statSync, w
 import { copyFile, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 /**
  * Creates a fileAccess stand-in over real files, in which a URI is a file path. Besides the adapter's
@@ -35,7 +36,7 @@ export function createNodeFileAccess() {
 
   const adapter = {
     pickFiles: async () => queuedFileSelections.shift() ?? [],
-    describeFile: async (uri) => getDescription(uri),
+    describeFile: async (uri) => getDescription(uri.startsWith('file://') ? fileURLToPath(uri) : uri),
     releaseFile,
 
     async openReader(uri) {

@@ -64,7 +64,7 @@ export function createImportQueue(context, onChange) {
 
   async function drainQueue() {
     while (queuedFiles.length > 0) {
-      status = 'running';
+      if (status !== 'stopping') status = 'running';
       publishReport();
       await importQueuedFiles().catch(recordError);
       await runEdit(context, deleteUnfinishedImportJobs).catch(recordError);

@@ -3,7 +3,7 @@ export function pickImportFiles({ fileAccess }) {
   return fileAccess.pickFiles({ multiple: true });
 }
 
-/** Resolves the `{ uri, name, size }` of a file that another app opened with Formline. */
-export function describeOpenedFile({ fileAccess }, uri) {
-  return fileAccess.describeFile(uri);
+/** Resolves the `{ uri, name, size }` of each of `uris`, which another app opened with Formline. */
+export function describeOpenedFiles({ fileAccess }, uris) {
+  return Promise.all(uris.map((uri) => fileAccess.describeFile(uri)));
 }
