@@ -24,6 +24,11 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     // The presets transform no .mjs file, which is the format of the d3 packages.
     transform: { '\\.mjs$': 'babel-jest' },
+    // Metro bundles this source. The compiled copy that Jest would resolve has lost some of its worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup', '<rootDir>/test/setUpPhoneTests.js'],
     transformIgnorePatterns: [

@@ -26,7 +26,7 @@ test('acceptance check 9: deleting the only activity resets the load and empties
   await app.openTab('Today');
   await expect(app.getByText('0.0')).toHaveCount(3);
   await app.openTab('Trends');
-  await expect(page.getByRole('heading', { name: /trends/i }).nth(1)).toBeVisible();
+  await expect(app.getByText('No trends yet')).toBeVisible();
 });
 
 test('the filter keeps the rows and totals of one sport', async ({ app, page }) => {

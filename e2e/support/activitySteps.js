@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_STEP_PX = 20;
+const SWIPE_HOLD_MS = 150;
 
 export async function openManualForm(app) {
   await app.openTab('Activities');
@@ -33,6 +34,8 @@ export async function swipeLeft(page, locator) {
       touchPoints: [{ x: x + width / 2 - stepIndex * SWIPE_STEP_PX, y: y + height / 2 }],
     });
   }
+  // Chromium treats a release in motion as a fling, and suppresses the tap that follows it.
+  await page.waitForTimeout(SWIPE_HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

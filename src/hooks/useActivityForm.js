@@ -20,7 +20,7 @@ export function useActivityFormData(activityId = null) {
   });
 }
 
-/** Returns `{ form, values, stress, selectSport }`, where `stress` is the live result of evaluateActivityForm. */
+/** Returns `{ form, values, evaluation, selectSport }`, where `evaluation` is the live result of evaluateActivityForm. */
 export function useActivityForm(formData) {
   const { activity, profile } = formData;
   const { clock } = useServiceContext();
@@ -58,6 +58,6 @@ export function useActivityForm(formData) {
     form.setValue('sport', sport, { shouldDirty: true });
   }
 
-  const { stress } = evaluateActivityForm(values, formData, clock.getNow());
-  return { form, values, stress, selectSport };
+  const evaluation = evaluateActivityForm(values, formData, clock.getNow());
+  return { form, values, evaluation, selectSport };
 }

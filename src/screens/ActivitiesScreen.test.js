@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { addActivity, readTable } from '../../test/createTestContext';
-import { openActivitiesTab, pressButton } from '../../test/activitySteps';
+import { pressButton } from '../../test/formActions';
+import { openActivitiesTab } from '../../test/openActivitiesTab';
 
 const addRide = (context) => addActivity(context, { avgPowerW: 250, distanceM: 32_100 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openActivitiesTab, pressButton } from '../../test/activitySteps';
 import { addActivity, readAllTables, readTable } from '../../test/createTestContext';
+import { fillInputs, pressButton } from '../../test/formActions';
+import { openActivitiesTab } from '../../test/openActivitiesTab';
 
 async function openManualForm(seedData) {
   const context = await openActivitiesTab(seedData);
@@ -10,49 +11,44 @@ async function openManualForm(seedData) {
   return context;
 }
 
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel))
-    await userEvent.paste(screen.getByLabelText(label), text);
-}
-
 function pickStart(start) {
   fireEvent(screen.getByLabelText('Start'), 'change', start);
 }
 
 test('the preview follows the typed values', async () => {
   await openManualForm();
-  await fillFields({ 'Duration, hours': '1', 'Average power': '250' });
+  await fillInputs({ 'Duration, hours': '1', 'Average power': '250' });
   expect(screen.getByLabelText('100.0 TSS. From power · IF 1.00')).toBeOnTheScreen();
 });
 
 test('the start follows the duration until it is picked', async () => {
   await openManualForm();
-  await fillFields({ 'Duration, minutes': '30' });
+  await fillInputs({ 'Duration, minutes': '30' });
   expect(screen.getByText('Tue 12 Jan 2027, 06:42')).toBeOnTheScreen();
   pickStart(new Date(2027, 0, 11, 18));
-  await fillFields({ 'Duration, minutes': '45' });
+  await fillInputs({ 'Duration, minutes': '45' });
   expect(screen.getByText('Mon 11 Jan 2027, 18:00')).toBeOnTheScreen();
 });
 
 test('a heart rate clears the error of a missing effort', async () => {
   await openManualForm();
-  await fillFields({ 'Duration, hours': '1' });
+  await fillInputs({ 'Duration, hours': '1' });
   await pressButton('Save');
   await screen.findByText(/nothing else here can score/);
-  await fillFields({ 'Average HR': '150' });
+  await fillInputs({ 'Average HR': '150' });
   await waitFor(() => expect(screen.queryByText(/nothing else here can score/)).toBeNull());
 });
 
 test('a change of sport converts the distance', async () => {
   await openManualForm();
-  await fillFields({ Distance: '1.5' });
+  await fillInputs({ Distance: '1.5' });
   await userEvent.press(screen.getByRole('radio', { name: 'Swim' }));
   expect(screen.getByLabelText('Distance')).toHaveDisplayValue('1500');
 });
 
 test('a double tap saves once', async () => {
   const context = await openManualForm();
-  await fillFields({ 'Duration, hours': '1', 'Average power': '250' });
+  await fillInputs({ 'Duration, hours': '1', 'Average power': '250' });
   const saveButton = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
@@ -63,7 +59,7 @@ test('a double tap saves once', async () => {
 
 test('a match of a stored activity is saved after a confirmation', async () => {
   await openManualForm((context) => addActivity(context, { avgPowerW: 250 }));
-  await fillFields({ 'Duration, hours': '1', 'Average power': '250' });
+  await fillInputs({ 'Duration, hours': '1', 'Average power': '250' });
   pickStart(new Date(2027, 0, 11, 10, 5));
   await pressButton('Save');
   await pressButton('Save anyway');
@@ -73,7 +69,7 @@ test('a match of a stored activity is saved after a confirmation', async () => {
 test('a failed save keeps the typed values', async () => {
   const context = await openManualForm();
   await context.database.runTransaction((transaction) => transaction.execAsync('DROP TABLE ZoneTime'));
-  await fillFields({ 'Duration, hours': '1', 'Average power': '250' });
+  await fillInputs({ 'Duration, hours': '1', 'Average power': '250' });
   await pressButton('Save');
   await screen.findByText(/^Couldn’t save/);
   expect(screen.getByLabelText('Average power')).toHaveDisplayValue('250');
@@ -81,7 +77,7 @@ test('a failed save keeps the typed values', async () => {
 
 test('Cancel asks before it discards an edit', async () => {
   await openManualForm();
-  await fillFields({ Notes: 'Windy' });
+  await fillInputs({ Notes: 'Windy' });
   await pressButton('Cancel');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

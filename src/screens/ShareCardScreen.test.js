@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
-import { openActivitiesTab, pressButton } from '../../test/activitySteps';
 import { addActivity } from '../../test/createTestContext';
+import { pressButton } from '../../test/formActions';
+import { openActivitiesTab } from '../../test/openActivitiesTab';
 
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => '/tmp/ReactNative/capture.png'),

@@ -31,13 +31,13 @@ function describeNotes({ length }) {
 export function ActivityForm({ formData }) {
   const { activity, profile } = formData;
   const today = useCurrentDate();
-  const { form, values, stress, selectSport } = useActivityForm(formData);
+  const { form, values, evaluation, selectSport } = useActivityForm(formData);
   const { submit, isSaving } = useActivitySubmit(form, activity?.id);
   const { control } = form;
 
   const footer = (
     <View style={styles.footer}>
-      <StressPreview stress={stress} />
+      <StressPreview evaluation={evaluation} />
       <Button label="Save" isBusy={isSaving} style={styles.saveButton} onPress={submit} />
     </View>
   );

@@ -40,7 +40,7 @@ export function SensorFields({ control, activity }) {
                 aria-label={label}
                 value={field.value}
                 onValueChange={field.onChange}
-                trackColor={{ false: colors.onSurfaceTertiary, true: colors.buttonFill }}
+                trackColor={{ false: colors.onSurfaceTertiary, true: colors.statusSuccess }}
                 thumbColor={colors.onButtonFill}
               />
             )}

@@ -28,7 +28,11 @@ export function SportField({ value, onChange }) {
           onPress={() => selectSport(sport)}
         >
           <Icon name={sport} size={24} color={sport} />
-          <AppText variant="captionStrong" color={sport === value ? 'onSurface' : 'onSurfaceSecondary'}>
+          <AppText
+            maxFontSizeMultiplier={1.5}
+            variant="captionStrong"
+            color={sport === value ? 'onSurface' : 'onSurfaceSecondary'}
+          >
             {SPORTS[sport].label}
           </AppText>
         </Touchable>

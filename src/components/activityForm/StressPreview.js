@@ -11,10 +11,15 @@ function describeSource({ tssSource, intensityFactor }) {
   );
 }
 
-/** The TSS that saving would give, with its source. `stress` is null while it is unknown. */
-export function StressPreview({ stress }) {
+function describeMissingInput({ duration, distance, avgHr, avgPower }) {
+  if (duration) return 'TSS needs a duration';
+  return distance || avgHr || avgPower ? 'Check your numbers' : 'TSS needs an effort';
+}
+
+/** The TSS that saving would give, with its source. `evaluation` is the result of evaluateActivityForm. */
+export function StressPreview({ evaluation: { stress, errors } }) {
   const tssText = formatNumber(stress?.tss, 1);
-  const sourceText = stress ? describeSource(stress) : 'No TSS yet';
+  const sourceText = stress ? describeSource(stress) : describeMissingInput(errors);
   return (
     <View
       accessible

@@ -1,4 +1,3 @@
-// Steps that the screen tests of the Activities tab share.
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderOnboardedApp } from './renderApp';
 
@@ -7,8 +6,4 @@ export async function openActivitiesTab(seedData, options) {
   const context = await renderOnboardedApp(seedData, options);
   await userEvent.press(screen.getByLabelText('Activities'));
   return context;
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
