@@ -45,10 +45,16 @@ test('a tap on the fitness chart shows that day’s values', async ({ app, page 
 });
 
 test('a horizontal drag moves the cursor', async ({ app, page }) => {
-  await openTrends(app, buildRide(-1));
+  await openTrends(app, buildRide(RANGE_START_OFFSET));
   await dragFinger(page, getChart(page, 'Fitness and form'), [-170, 0]);
   await expect(app.getByText('Wed 14 Oct 2026 · end of day')).toBeVisible();
+});
+
+test('a day before the first activity has no data, not zero', async ({ app, page }) => {
+  await openTrends(app, buildRide(-1));
+  await getChart(page, 'Fitness and form').tap({ position: { x: 2, y: 60 } });
   await expect(app.getByLabel('Fitness CTL: no data')).toBeVisible();
+  await expect(app.getByText(/^Your history starts on 11 Jan/)).toBeVisible();
 });
 
 test('a vertical drag scrolls and leaves the cursor', async ({ app, page }) => {
@@ -121,7 +127,7 @@ test('the recovery card switches between its metrics', async ({ app, page }) => 
   ];
   await openTrends(app);
   await app.runAction('setHealthState', { healthState: 'granted', samples });
-  await expect(app.getByLabel('Normal range: 53–57')).toBeVisible();
+  await expect(app.getByLabel('SDNN normal range: 53–57 ms')).toBeVisible();
   await selectOption(page, 'Sleep');
   await expect(app.getByLabel('Tue 12 Jan: 8:00 h')).toBeVisible();
   await selectOption(page, 'Rest HR');

@@ -20,6 +20,15 @@ export function computeRollingMaximum(values) {
   return maximums;
 }
 
+/** Returns, for each day that has a value, the mean of the values of that day and the 6 before it. */
+export function computeWeeklyMeans(values) {
+  return values.map((value, dayIndex) =>
+    value === null
+      ? null
+      : computePresentMean(values.slice(Math.max(0, dayIndex + 1 - DAYS_PER_WEEK), dayIndex + 1)),
+  );
+}
+
 /**
  * Returns `{ lowerValues, upperValues }`: for each day, the mean of the 28 days before it, minus and plus
  * their population standard deviation. Both are null with fewer than 7 values.

@@ -1,4 +1,10 @@
-import { classifyRampRate, computeNormalRange, computeRampRate, computeRollingMaximum } from './trends';
+import {
+  classifyRampRate,
+  computeNormalRange,
+  computeRampRate,
+  computeRollingMaximum,
+  computeWeeklyMeans,
+} from './trends';
 
 const repeatValue = (value, count) => Array(count).fill(value);
 
@@ -17,6 +23,16 @@ describe('computeRollingMaximum', () => {
 
   test('falls to the next best value when the maximum expires', () => {
     expect(computeRollingMaximum([50, 45, ...repeatValue(null, 27)]).slice(-2)).toEqual([50, 45]);
+  });
+});
+
+describe('computeWeeklyMeans', () => {
+  test('skips a missing day and keeps it as a gap', () => {
+    expect(computeWeeklyMeans([40, null, 60])).toEqual([40, null, 50]);
+  });
+
+  test('excludes a value from 7 days earlier', () => {
+    expect(computeWeeklyMeans([120, ...repeatValue(50, 7)]).slice(-2)).toEqual([60, 50]);
   });
 });
 

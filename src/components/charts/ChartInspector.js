@@ -20,7 +20,8 @@ function createCursorGesture(onSelect) {
     .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
     .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
     .onStart(selectEventX)
-    .onUpdate(selectEventX);
+    .onUpdate(selectEventX)
+    .onEnd(selectEventX);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(selectEventX);
   return Gesture.Race(drag, tap);
 }

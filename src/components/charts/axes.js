@@ -7,7 +7,7 @@ import { formatClockMinutes } from '../../utils/formatNumbers';
 import { listRoundTicks } from './ticks';
 
 const MS_PER_DAY = 24 * SEC_PER_HOUR * MS_PER_SEC;
-const MAX_WEEKLY_TICK_DAY_COUNT = 70;
+const MAX_WEEKLY_TICK_DAY_COUNT = 80;
 const DURATION_STEPS_MIN = [1, 2, 5, 10, 15, 20, 30, 60, 120, 180, 240, 360, 720, 1440];
 const MAX_DURATION_INTERVAL_COUNT = 5;
 

@@ -14,7 +14,7 @@ function buildDotPath(x, y, radius) {
 }
 
 function buildRoundedRectPath(left, top, width, height) {
-  const radius = Math.min(BAR_RADIUS, width / 3, height / 2);
+  const radius = Math.min(BAR_RADIUS, width / 4, height / 4);
   const arc = `a${radius},${radius} 0 0 1`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;

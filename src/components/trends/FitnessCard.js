@@ -30,11 +30,12 @@ function describeFitnessChange(ctlValues) {
 /** CTL and ATL above TSB. With a `racePlan`, a range that ends today continues in dashes to race day. */
 export function FitnessCard({ trends, racePlan }) {
   const { today, toDate } = trends;
-  const { dates, load, panels } = useMemo(() => {
+  const { dates, load, panels, lastRecordedIndex } = useMemo(() => {
     const plannedDays = racePlan && toDate === today ? racePlan.days.filter(({ date }) => date > today) : [];
     return buildFitnessChart(trends, plannedDays);
   }, [trends, racePlan, today, toDate]);
   const xAxis = useMemo(() => createDateAxis(dates), [dates]);
+  const firstIndex = trends.load.ctl.findIndex((ctl) => ctl !== null);
 
   function describeDate(index) {
     const date = dates[index];
@@ -64,10 +65,15 @@ export function FitnessCard({ trends, racePlan }) {
         label={describeFitnessChange(trends.load.ctl)}
         xAxis={xAxis}
         panels={panels}
-        defaultIndex={trends.dates.length - 1}
+        defaultIndex={lastRecordedIndex}
         renderReadout={renderReadout}
         describePoint={(index) => `${describeDate(index)}, ${describeValues(listLoadStats(load, index))}`}
       />
+      {firstIndex > 0 && (
+        <AppText variant="caption" color="onSurfaceTertiary">
+          {`Your history starts on ${formatRecentDate(trends.dates[firstIndex], today, 'dayMonth')}. Import older activities to extend it.`}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -28,7 +28,7 @@ export function Readout({ stat, items, itemWidth = DEFAULT_ITEM_WIDTH }) {
             key={item.label}
             accessible
             aria-label={describeStat(item)}
-            style={{ width: itemWidth * fontScale }}
+            style={{ width: itemWidth * fontScale, flexShrink: 1 }}
           >
             <Figure variant="figureSmall" value={item.value} unit={item.unit} />
             <View style={styles.label}>

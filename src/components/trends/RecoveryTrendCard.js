@@ -7,6 +7,8 @@ import { SegmentedControl } from '../SegmentedControl';
 import { listRecoveryMetrics } from './recoveryMetrics';
 import { TrendChart } from './TrendChart';
 
+const ITEMS_WIDTH = 144;
+
 /** One chart with a switch between the recovery metrics that have data. */
 export function RecoveryTrendCard({ trends }) {
   const { dates, recovery, today } = trends;
@@ -17,6 +19,7 @@ export function RecoveryTrendCard({ trends }) {
   const recordedDays = formatCount(values.filter((value) => value !== null).length, 'day');
 
   function getReadout(index) {
+    const items = listItems(index);
     return {
       stat: {
         label: formatRecentDate(dates[index], today, 'short'),
@@ -24,8 +27,8 @@ export function RecoveryTrendCard({ trends }) {
         unit,
         glossaryKey,
       },
-      items: listItems(index),
-      itemWidth: 74,
+      items,
+      itemWidth: ITEMS_WIDTH / items.length,
     };
   }
 

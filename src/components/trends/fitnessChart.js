@@ -3,6 +3,7 @@ import { HIGH_FATIGUE_TSB } from '../../metrics/dailyLoad';
 import { RACE_TSB } from '../../metrics/racePlan';
 import { formatSignedNumber } from '../../utils/formatNumbers';
 
+const MIN_DAY_COUNT = 14;
 const LOAD_SERIES = [
   { metric: 'atl', type: 'line', strokeWidth: 1.25 },
   { metric: 'ctl', type: 'area', strokeWidth: 2.5 },
@@ -20,8 +21,16 @@ const FORM_PANEL = {
   ],
 };
 
-/** Returns `{ dates, load, panels }`, in which `plannedDays` follow the recorded `dates` and `load`. */
-export function buildFitnessChart({ dates, load }, plannedDays) {
+/** Drops the days before the first activity, so that a short history still fills the chart. */
+function trimToHistory({ dates, load }) {
+  const firstIndex = load.ctl.findIndex((ctl) => ctl !== null);
+  const trim = (values) => values.slice(Math.min(firstIndex, dates.length - MIN_DAY_COUNT));
+  return { dates: trim(dates), load: { ctl: trim(load.ctl), atl: trim(load.atl), tsb: trim(load.tsb) } };
+}
+
+/** Returns `{ dates, load, panels, lastRecordedIndex }`, in which `plannedDays` follow the recorded days. */
+export function buildFitnessChart(trends, plannedDays) {
+  const { dates, load } = trimToHistory(trends);
   const lastRecordedIndex = dates.length - 1;
   const appendPlan = (metric) => [...load[metric], ...plannedDays.map((day) => day[metric])];
   const fullLoad = { ctl: appendPlan('ctl'), atl: appendPlan('atl'), tsb: appendPlan('tsb') };
@@ -42,6 +51,7 @@ export function buildFitnessChart({ dates, load }, plannedDays) {
   return {
     dates: [...dates, ...plannedDays.map(({ date }) => date)],
     load: fullLoad,
+    lastRecordedIndex,
     panels: [
       { height: 124, series: LOAD_SERIES.flatMap(buildSeries) },
       { ...FORM_PANEL, series: FORM_SERIES.flatMap(buildSeries) },

@@ -1,12 +1,12 @@
-// The metrics of the recovery card. Each has its daily `values`, its chart `panel` and its readout.
+// The metrics of the recovery card. Each has its daily `values`, its chart `panels` and its readout.
 import { FULL_SLEEP_MIN } from '../../metrics/recovery';
-import { computePresentMean, hasAnyValue } from '../../metrics/trends';
+import { computePresentMean, hasAnyValue, MIN_NORMAL_RANGE_COUNT } from '../../metrics/trends';
 import { formatClockMinutes, formatNumber, MISSING_VALUE } from '../../utils/formatNumbers';
 
 const HRV_KINDS = {
   sdnn: { label: 'SDNN', color: 'statusSuccess' },
   rmssd: { label: 'RMSSD', color: 'ctl' },
-  typed: { label: 'Check-in', color: 'atl' },
+  typed: { label: 'Typed', color: 'atl' },
 };
 const PANEL_HEIGHT = 110;
 const SLEEP_TICK_STEPS_MIN = [60, 120, 240, 480];
@@ -16,29 +16,33 @@ function formatSleep(sleepMin) {
   return sleepMin === null ? MISSING_VALUE : formatClockMinutes(sleepMin);
 }
 
-function listHrvItems(series, index) {
-  if (!series)
-    return [
-      { label: 'Normal range', value: MISSING_VALUE },
-      { label: 'Type', value: MISSING_VALUE },
-    ];
-  const { kind, lowerValues, upperValues } = series;
-  const normalRange =
-    lowerValues[index] === null
-      ? 'Calibrating'
-      : `${formatNumber(lowerValues[index])}–${formatNumber(upperValues[index])}`;
+/** The daily values are faint, under their 7-day mean. */
+function buildLines({ values, weeklyMeans }, color) {
   return [
-    { label: 'Normal range', value: normalRange },
-    { label: 'Type', value: HRV_KINDS[kind].label, color: HRV_KINDS[kind].color },
+    { values, color, strokeWidth: 1, opacity: 0.5 },
+    { values: weeklyMeans, color, strokeWidth: 2.25, hasCursorDot: false },
   ];
 }
 
-/** Each kind of HRV has its own line and normal range, because the kinds are not comparable. */
+function buildNormalRangeItem(series, index) {
+  if (!series) return { label: 'Normal range', value: MISSING_VALUE };
+  const { label, color } = HRV_KINDS[series.kind];
+  const [lowerMs, upperMs] = [series.lowerValues[index], series.upperValues[index]];
+  return {
+    label: `${label} normal range`,
+    color,
+    ...(lowerMs === null
+      ? { value: `Needs ${MIN_NORMAL_RANGE_COUNT} earlier days` }
+      : { value: `${formatNumber(lowerMs)}–${formatNumber(upperMs)}`, unit: 'ms' }),
+  };
+}
+
+/** Each kind of HRV has its own lines and normal range, because the kinds are not comparable. */
 function buildHrvMetric(hrvSeries, dates) {
   const findSeries = (index) => hrvSeries.find(({ values }) => values[index] !== null);
-  const series = hrvSeries.flatMap(({ kind, values, lowerValues, upperValues }) => [
+  const series = hrvSeries.flatMap(({ kind, lowerValues, upperValues, ...dailySeries }) => [
     { type: 'range', values: upperValues, lowerValues, color: HRV_KINDS[kind].color },
-    { values, color: HRV_KINDS[kind].color, strokeWidth: 1.5 },
+    ...buildLines(dailySeries, HRV_KINDS[kind].color),
   ]);
   return {
     label: 'HRV',
@@ -47,19 +51,21 @@ function buildHrvMetric(hrvSeries, dates) {
     glossaryKey: 'hrv',
     values: dates.map((_, index) => findSeries(index)?.values[index] ?? null),
     formatValue: formatNumber,
-    listItems: (index) => listHrvItems(findSeries(index), index),
+    listItems: (index) => [buildNormalRangeItem(findSeries(index), index)],
     panels: [{ height: PANEL_HEIGHT, series }],
   };
 }
 
-function buildMetric({ values, color, type = 'line', panel, formatValue = formatNumber, ...metric }) {
-  const average = { label: 'Average', value: formatValue(computePresentMean(values)), unit: metric.unit };
+function buildMetric(dailySeries, { color, panel, formatValue = formatNumber, ...metric }) {
+  const { values, weeklyMeans } = dailySeries;
+  const { unit } = metric;
+  const average = { label: 'Average', value: formatValue(computePresentMean(values)), unit };
   return {
     ...metric,
     values,
     formatValue,
-    listItems: () => [average],
-    panels: [{ height: PANEL_HEIGHT, series: [{ type, values, color, strokeWidth: 1.5 }], ...panel }],
+    listItems: (index) => [{ label: '7 days', value: formatValue(weeklyMeans[index]), unit, color }, average],
+    panels: [{ height: PANEL_HEIGHT, series: buildLines(dailySeries, color), ...panel }],
   };
 }
 
@@ -67,29 +73,19 @@ function buildMetric({ values, color, type = 'line', panel, formatValue = format
 export function listRecoveryMetrics({ hrvSeries, sleepMin, restingHr, recoveryScore }, dates) {
   return [
     buildHrvMetric(hrvSeries, dates),
-    buildMetric({
+    buildMetric(sleepMin, {
       label: 'Sleep',
       name: 'Sleep',
       unit: 'h',
-      values: sleepMin,
       color: 'atl',
-      type: 'area',
       formatValue: formatSleep,
       panel: { tickSteps: SLEEP_TICK_STEPS_MIN, formatTick: formatSleep, includedValues: [FULL_SLEEP_MIN] },
     }),
-    buildMetric({
-      label: 'Rest HR',
-      name: 'Resting heart rate',
-      unit: 'bpm',
-      values: restingHr,
-      color: 'heartRate',
-    }),
-    buildMetric({
+    buildMetric(restingHr, { label: 'Rest HR', name: 'Resting heart rate', unit: 'bpm', color: 'heartRate' }),
+    buildMetric(recoveryScore, {
       label: 'Score',
       name: 'Recovery score',
-      values: recoveryScore,
       color: 'statusSuccess',
-      type: 'area',
       panel: { includedValues: [0, MAX_RECOVERY_SCORE] },
     }),
   ].filter(({ values }) => hasAnyValue(values));

@@ -7,6 +7,7 @@ import {
   computeNormalRange,
   computeRampRate,
   computeRollingMaximum,
+  computeWeeklyMeans,
   hasAnyValue,
   ROLLING_DAY_COUNT,
 } from '../../metrics/trends';
@@ -24,15 +25,10 @@ function trimToRange(values) {
   return values.slice(ROLLING_DAY_COUNT);
 }
 
-function buildRangeColumns(dates, rows, fields) {
-  const rowsByDate = indexItems(rows, 'date');
-  return Object.fromEntries(
-    fields.map((field) => [field, buildColumn(trimToRange(dates), rowsByDate, field)]),
-  );
-}
-
 export function buildLoadSeries({ dates }, dailyLoads) {
-  return buildRangeColumns(dates, dailyLoads, ['ctl', 'atl', 'tsb']);
+  const loadsByDate = indexItems(dailyLoads, 'date');
+  const buildValues = (metric) => buildColumn(trimToRange(dates), loadsByDate, metric);
+  return { ctl: buildValues('ctl'), atl: buildValues('atl'), tsb: buildValues('tsb') };
 }
 
 /** Returns `{ sport, values }` for each sport that has a 28-day maximum in the range. */
@@ -51,7 +47,11 @@ export function buildVo2maxSeries({ dates }, estimates) {
     .filter(({ values }) => hasAnyValue(values));
 }
 
-/** Returns `{ kind, values, lowerValues, upperValues }` for each kind of HRV that has a value in the range. */
+function buildDailySeries(values) {
+  return { values: trimToRange(values), weeklyMeans: trimToRange(computeWeeklyMeans(values)) };
+}
+
+/** Returns a daily series, with its `kind` and normal range, for each kind of HRV that the range has. */
 function buildHrvSeries(dates, wellnessDays) {
   const hrvDays = wellnessDays.filter(({ hrvMs }) => hrvMs !== null);
   return [...groupItems(hrvDays, ({ hrvKind }) => hrvKind)]
@@ -64,7 +64,7 @@ function buildHrvSeries(dates, wellnessDays) {
         trimToRange(bounds.map((bound, index) => (index > lastIndex ? null : bound)));
       return {
         kind,
-        values: trimToRange(values),
+        ...buildDailySeries(values),
         lowerValues: trimBound(lowerValues),
         upperValues: trimBound(upperValues),
       };
@@ -72,12 +72,15 @@ function buildHrvSeries(dates, wellnessDays) {
     .filter(({ values }) => hasAnyValue(values));
 }
 
-/** Returns the recovery columns, or null when the range has no HRV, sleep or resting heart rate. */
+/** Returns the daily series of recovery, or null when the range has no HRV, sleep or resting heart rate. */
 export function buildRecoverySeries({ dates }, wellnessDays) {
-  const columns = buildRangeColumns(dates, wellnessDays, ['sleepMin', 'restingHr', 'recoveryScore']);
+  const daysByDate = indexItems(wellnessDays, 'date');
+  const [sleepMin, restingHr, recoveryScore] = ['sleepMin', 'restingHr', 'recoveryScore'].map((field) =>
+    buildDailySeries(buildColumn(dates, daysByDate, field)),
+  );
   const hrvSeries = buildHrvSeries(dates, wellnessDays);
-  const hasInput = hrvSeries.length > 0 || hasAnyValue(columns.sleepMin) || hasAnyValue(columns.restingHr);
-  return hasInput ? { ...columns, hrvSeries } : null;
+  const hasInput = [...hrvSeries, sleepMin, restingHr].some(({ values }) => hasAnyValue(values));
+  return hasInput ? { hrvSeries, sleepMin, restingHr, recoveryScore } : null;
 }
 
 function buildWeeklyColumn(weekStartDates, rows) {

@@ -140,7 +140,7 @@ describe('recovery', () => {
 
   test('leaves a gap for a day without a value', async () => {
     const samples = [buildPointSample('a', -2, 'restingHr', 48), buildPointSample('b', 0, 'restingHr', 52)];
-    expect((await loadRecoveryOf(samples)).restingHr.slice(-3)).toEqual([48, null, 52]);
+    expect((await loadRecoveryOf(samples)).restingHr.values.slice(-3)).toEqual([48, null, 52]);
   });
 
   test('never judges one kind of HRV by the normal range of another', async () => {
