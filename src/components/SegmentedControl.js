@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+// Segments cannot wrap, so larger text would break their labels in mid-word.
+const MAX_FONT_SCALE = 1.3;
 
 /** A single choice among `options`, each `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
@@ -33,6 +35,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               variant="bodyStrong"
               color={isSelected ? 'onSurface' : 'onSurfaceSecondary'}
               align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {option.label}
             </AppText>
