@@ -18,15 +18,19 @@ export function insertStream(transaction, activityId, stream) {
   );
 }
 
-/** Returns the activity's columnar stream, or null. One row of JSON arrays crosses the native bridge. */
-export async function findStream(connection, activityId) {
-  const arrays = COLUMNS.map(
+/**
+ * Returns the activity's columnar stream, or null. `columns` limits it to those columns, which must be
+ * members of COLUMNS. One row of JSON arrays crosses the native bridge.
+ */
+export async function findStream(connection, activityId, columns = COLUMNS) {
+  const arrays = columns.map(
     (column) => `iif(count(${column}) > 0, json_group_array(${column}), 'null') AS ${column}`,
   );
-  const row = await connection.getFirstAsync(
-    `SELECT ${arrays} FROM (SELECT * FROM StreamPoint WHERE activityId = ? ORDER BY tSec)`,
+  const { sampleCount, ...row } = await connection.getFirstAsync(
+    `SELECT count(*) AS sampleCount, ${arrays}
+     FROM (SELECT ${columns} FROM StreamPoint WHERE activityId = ? ORDER BY tSec)`,
     [activityId],
   );
-  const stream = Object.fromEntries(COLUMNS.map((column) => [column, JSON.parse(row[column])]));
-  return stream.tSec ? stream : null;
+  if (sampleCount === 0) return null;
+  return Object.fromEntries(columns.map((column) => [column, JSON.parse(row[column])]));
 }

@@ -8,7 +8,7 @@ export const RECENT_DAY_COUNT = 90;
  * Returns a Map from each target in `history` to its record; a tie goes to the earliest activity.
  * `measure` is 'watts', 'wattsPerKg' or 'seconds', the only one for which lower is better.
  */
-export function findRecords(history, measure) {
+function findRecords(history, measure) {
   const records = new Map();
   const sign = measure === 'seconds' ? -1 : 1;
   for (const { activityId, localDate, weightKg, targets, values } of history) {

@@ -1,5 +1,4 @@
 // Compares best efforts within one sport. A "comparison" is the result of compareRecords.
-import { EARLIEST_DATE } from '../constants/time';
 import { findActivity } from '../database/activityRepository';
 import { listEffortHistory } from '../database/effortHistoryRepository';
 import { getProfile } from '../database/profileRepository';
@@ -11,12 +10,10 @@ import { addDaysToDate } from '../utils/dates';
 // 'other' covers unrelated sports, whose power cannot share a curve.
 const POWER_CURVE_SPORTS = ['ride', 'run'];
 
-/** Lists the power efforts of `sport`, each with the athlete's weight on its date. */
-async function listPowerHistory(connection, sport) {
-  const history = await listEffortHistory(connection, sport, 'power');
-  if (history.length === 0) return history;
+/** Returns `history`, which is not empty, with the athlete's weight on the date of each entry. */
+async function addWeights(connection, history) {
   const profile = await getProfile(connection);
-  const weights = await listWeights(connection, EARLIEST_DATE);
+  const weights = await listWeights(connection, history[0].localDate);
   return history.map((entry) => ({
     ...entry,
     weightKg: findWeightForDate(weights, entry.localDate, profile.weightKg),
@@ -32,8 +29,24 @@ function splitHistory(history, activity) {
   return { current, earlier, recent: earlier.filter(({ localDate }) => localDate >= fromDate) };
 }
 
-function compareWithPast({ current, earlier, recent }, measure) {
-  return markNewBests(compareRecords(current, recent, measure), earlier, measure);
+async function compareActivityPower(connection, activity) {
+  const history = splitHistory(await listEffortHistory(connection, activity.sport, 'power'), activity);
+  if (!history) return null;
+  const { current, earlier, recent } = history;
+  const weighedHistory = await addWeights(connection, [...recent, ...current]);
+  return {
+    watts: markNewBests(compareRecords(current, recent, 'watts'), earlier, 'watts'),
+    wattsPerKg: compareRecords(weighedHistory.slice(-1), weighedHistory.slice(0, -1), 'wattsPerKg'),
+  };
+}
+
+async function compareActivityTimes(connection, activity) {
+  const history = splitHistory(await listEffortHistory(connection, 'run', 'time'), activity);
+  if (!history) return null;
+  const comparison = compareRecords(history.current, history.recent, 'seconds').filter(
+    ({ current }) => current,
+  );
+  return markNewBests(comparison, history.earlier, 'seconds');
 }
 
 /**
@@ -43,18 +56,12 @@ function compareWithPast({ current, earlier, recent }, measure) {
 export function loadActivityEfforts({ database }, activityId) {
   return database.runRead(async (connection) => {
     const activity = await findActivity(connection, activityId);
-    if (!POWER_CURVE_SPORTS.includes(activity?.sport)) return { powerCurve: null, bestTimes: null };
-    const power = splitHistory(await listPowerHistory(connection, activity.sport), activity);
-    const times =
-      activity.sport === 'run'
-        ? splitHistory(await listEffortHistory(connection, 'run', 'time'), activity)
-        : null;
+    const sport = activity?.sport;
     return {
-      powerCurve: power && {
-        watts: compareWithPast(power, 'watts'),
-        wattsPerKg: compareRecords(power.current, power.recent, 'wattsPerKg'),
-      },
-      bestTimes: times && compareWithPast(times, 'seconds').filter(({ current }) => current),
+      powerCurve: POWER_CURVE_SPORTS.includes(sport)
+        ? await compareActivityPower(connection, activity)
+        : null,
+      bestTimes: sport === 'run' ? await compareActivityTimes(connection, activity) : null,
     };
   });
 }
@@ -72,12 +79,12 @@ export function loadRangeEfforts({ database }, fromDate, toDate) {
   return database.runRead(async (connection) => {
     const powerCurves = [];
     for (const sport of POWER_CURVE_SPORTS) {
-      const history = await listPowerHistory(connection, sport);
+      const history = await listEffortHistory(connection, sport, 'power');
       if (history.length === 0) continue;
       powerCurves.push({
         sport,
         watts: compareWithAllTime(history, 'watts'),
-        wattsPerKg: compareWithAllTime(history, 'wattsPerKg'),
+        wattsPerKg: compareWithAllTime(await addWeights(connection, history), 'wattsPerKg'),
       });
     }
     const bestTimes = compareWithAllTime(await listEffortHistory(connection, 'run', 'time'), 'seconds');

@@ -20,26 +20,34 @@ function describeSample(channels, index) {
   return `${formatDuration(index)}: ${readings.join(', ')}`;
 }
 
+function StreamChart({ channels }) {
+  const sampleCount = channels[0].panel.series[0].values.length;
+  const panels = useMemo(() => channels.map(({ panel }) => panel), [channels]);
+  const xAxis = useMemo(
+    () => createDurationAxis(Array.from({ length: sampleCount }, (_, index) => index)),
+    [sampleCount],
+  );
+  const channelNames = channels.map(({ name }) => name.toLowerCase()).join(', ');
+  return (
+    <Chart
+      label={`Timeline of ${channelNames} over ${formatHoursAndMinutes(sampleCount)}`}
+      xAxis={xAxis}
+      panels={panels}
+      defaultIndex={Math.floor(sampleCount / 2)}
+      renderReadout={(index) => <StreamReadout channels={channels} index={index} />}
+      describePoint={(index) => describeSample(channels, index)}
+    />
+  );
+}
+
 /** Charts each channel of `stream` under one cursor. The index of a sample is its moving time in seconds. */
 export function StreamChartCard({ stream, sport }) {
   const units = useUnits();
   const channels = useMemo(() => listStreamChannels(stream, sport, units), [stream, sport, units]);
-  const panels = useMemo(() => channels.map(({ panel }) => panel), [channels]);
-  const xAxis = useMemo(() => createDurationAxis(stream.tSec.map((_, index) => index)), [stream]);
   if (channels.length === 0) return null;
-
-  const sampleCount = stream.tSec.length;
-  const channelNames = channels.map(({ name }) => name.toLowerCase()).join(', ');
   return (
     <Card>
-      <Chart
-        label={`Timeline of ${channelNames} over ${formatHoursAndMinutes(sampleCount)}`}
-        xAxis={xAxis}
-        panels={panels}
-        defaultIndex={Math.floor(sampleCount / 2)}
-        renderReadout={(index) => <StreamReadout channels={channels} index={index} />}
-        describePoint={(index) => describeSample(channels, index)}
-      />
+      <StreamChart channels={channels} />
     </Card>
   );
 }

@@ -8,6 +8,8 @@ import { maskIgnoredSensors } from '../../metrics/activityScore';
 import { computeDecoupling } from '../../metrics/decoupling';
 import { findThresholdForDate } from '../../metrics/thresholds';
 
+const CHARTED_COLUMNS = ['powerW', 'hr', 'speedMps', 'altM'];
+
 /**
  * Resolves `{ activity, threshold, zoneSec, hasStream, hasSamples, laps }` without reading the stream, or
  * null for a deleted activity. `zoneSec` and `hasSamples` have the keys `power` and `hr`. The values of a
@@ -34,10 +36,13 @@ export function loadActivityDetail({ database }, activityId) {
   });
 }
 
-/** Resolves `{ stream, decouplingPercent }` without the columns of switched-off sensors, or null without a stream. */
+/**
+ * Resolves `{ stream, decouplingPercent }`, or null without a stream. `stream` has the CHARTED_COLUMNS, indexed
+ * by moving second; the column of a switched-off sensor is null.
+ */
 export function loadActivityStream({ database }, activityId) {
   return database.runRead(async (connection) => {
-    const storedStream = await findStream(connection, activityId);
+    const storedStream = await findStream(connection, activityId, CHARTED_COLUMNS);
     if (!storedStream) return null;
     const { sport, isPowerIgnored, isHrIgnored } = await findActivity(connection, activityId);
     const stream = {
