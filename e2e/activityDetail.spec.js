@@ -61,7 +61,7 @@ test('setting the missing FTP brings the power zones', async ({ app, page }) => 
 test('rating the effort gives an unrated activity its TSS', async ({ app, page }) => {
   await openActivity({ app, page }, buildRecording({ speedMps: 8 }));
   await app.tapButton('Rate your effort');
-  await page.getByRole('radio', { name: /\b7\b/ }).tap();
+  await page.getByRole('radio', { name: /^7 of 10/ }).tap();
   await expect(app.getByLabel('TSS · from effort: 49.0')).toBeVisible();
 });
 

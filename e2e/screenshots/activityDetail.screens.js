@@ -20,6 +20,16 @@ const SCENES = {
       hr: (second) => (second > 2900 ? null : getHr(second)),
     }),
   },
+  'long-ride': {
+    activity: buildRecording(
+      {
+        powerW: (second) => (second % 97 < 4 ? 0 : getPower(second / 8)),
+        hr: (second) => getHr(second / 8),
+        speedMps: 8,
+      },
+      { movingSec: 36_500, durationSec: 40_100 },
+    ),
+  },
   imperial: {
     activity: buildRecording(
       { speedMps: getSpeed, distanceM: (second) => Math.round(second * 3.5), hr: getHr, altM: getAltitude },

@@ -59,6 +59,11 @@ describe('timeline', () => {
     expect(chart).toHaveAccessibilityValue({ text: '31:00: Power 300 W, Heart rate 140 bpm' });
   });
 
+  test('a ride over two hours explains its averaged lines', async () => {
+    await renderActivityDetail([buildRide({ movingSec: 7201 })]);
+    expect(screen.getByText(/Solid: 3-minute average/)).toBeOnTheScreen();
+  });
+
   test('a stop has no pace', async () => {
     const getSpeed = (second) => (second === 1800 ? 0 : 4);
     await renderActivityDetail([buildRecording({ speedMps: getSpeed }, { sport: 'run' })]);
@@ -75,6 +80,11 @@ describe('zones', () => {
   test('time without samples has its own row', async () => {
     await renderActivityDetail([buildRecording({ powerW: (second) => (second < 2700 ? 200 : null) })]);
     expectLabels('Power Z3 Tempo: 45:00, 75%', 'Power No data: 15:00, 25%');
+  });
+
+  test('switched-off power is given as the reason for its missing chart', async () => {
+    await renderActivityDetail([buildRide()], { changes: { isPowerIgnored: true } });
+    expect(screen.getByText('You switched off power for this activity.')).toBeOnTheScreen();
   });
 
   test.each([

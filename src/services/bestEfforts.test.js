@@ -1,7 +1,7 @@
 import { buildRecording } from '../../test/buildRecording';
 import { addActivity, createTestContext } from '../../test/createTestContext';
 import { replaceWellnessInputs } from '../database/wellnessRepository';
-import { editActivity } from './activities/editActivity';
+import { saveActivity } from './activities/saveActivity';
 import { loadActivityEfforts, loadRangeEfforts } from './bestEfforts';
 
 let context;
@@ -23,7 +23,7 @@ function storeWeights(weightsByDate) {
 }
 
 const switchOffPower = (activityId) =>
-  editActivity(context, { activityId, changes: { isPowerIgnored: true } });
+  saveActivity(context, { activityId, changes: { isPowerIgnored: true } });
 const findRow = (comparison, target) => comparison.find((row) => row.target === target);
 
 async function loadFiveMinuteRow(activityId, measure = 'watts') {

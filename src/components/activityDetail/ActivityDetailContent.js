@@ -12,16 +12,21 @@ import { StreamChartCard } from './StreamChartCard';
 import { SummaryCard } from './SummaryCard';
 import { ZonesCard } from './ZonesCard';
 
-const CHART_SKELETON_HEIGHTS = [460];
+const CHART_SKELETON_HEIGHTS = [480];
 const EFFORT_SKELETON_HEIGHTS = [300];
+
+/** A chart comes before the reason for a missing one. A swim is not expected to have power. */
+function listZoneKinds({ activity, zoneSec }) {
+  if (activity.sport === 'swim') return ['hr'];
+  return zoneSec.hr && !zoneSec.power ? ['hr', 'power'] : ['power', 'hr'];
+}
 
 /** The cards of one activity. `detail` shows at once; the stream and the best efforts load after it. */
 export function ActivityDetailContent({ detail, onEdit, onRateEffort }) {
-  const { activity, threshold, zoneSec, hasStream, laps } = detail;
+  const { activity, threshold, hasStream, laps } = detail;
   const navigation = useNavigation();
   const streamQuery = useActivityStream(activity.id);
   const effortsQuery = useActivityEfforts(activity.id);
-  const zoneKinds = zoneSec.hr && !zoneSec.power ? ['hr', 'power'] : ['power', 'hr'];
   const remedyHandlers = {
     editActivity: onEdit,
     editThreshold: () => navigation.navigate('ThresholdForm', { thresholdId: threshold.id }),
@@ -42,7 +47,7 @@ export function ActivityDetailContent({ detail, onEdit, onRateEffort }) {
           {(analysis) => analysis && <StreamChartCard stream={analysis.stream} sport={activity.sport} />}
         </QueryContent>
       )}
-      {zoneKinds.map((kind) => (
+      {listZoneKinds(detail).map((kind) => (
         <ZonesCard key={kind} kind={kind} detail={detail} remedyHandlers={remedyHandlers} />
       ))}
       {hasStream && (

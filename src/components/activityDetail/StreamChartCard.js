@@ -6,10 +6,11 @@ import {
   formatMeasure,
   MISSING_VALUE,
 } from '../../utils/formatNumbers';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { createDurationAxis } from '../charts/axes';
 import { Chart } from '../charts/Chart';
-import { listStreamChannels } from './listStreamChannels';
+import { listStreamChannels, SMOOTHING_WINDOW_MIN } from './listStreamChannels';
 import { StreamReadout } from './StreamReadout';
 
 function describeSample(channels, index) {
@@ -21,7 +22,7 @@ function describeSample(channels, index) {
 }
 
 function StreamChart({ channels }) {
-  const sampleCount = channels[0].panel.series[0].values.length;
+  const [{ sampleCount }] = channels;
   const panels = useMemo(() => channels.map(({ panel }) => panel), [channels]);
   const xAxis = useMemo(
     () => createDurationAxis(Array.from({ length: sampleCount }, (_, index) => index)),
@@ -48,6 +49,11 @@ export function StreamChartCard({ stream, sport }) {
   return (
     <Card>
       <StreamChart channels={channels} />
+      {channels.some(({ isSmoothed }) => isSmoothed) && (
+        <AppText variant="caption" color="onSurfaceTertiary">
+          {`Faint: every peak. Solid: ${SMOOTHING_WINDOW_MIN}-minute average.`}
+        </AppText>
+      )}
     </Card>
   );
 }

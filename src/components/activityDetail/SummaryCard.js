@@ -10,7 +10,7 @@ export function SummaryCard({ activity, decouplingPercent, onRateEffort }) {
   const units = useUnits();
   return (
     <Card>
-      <StatGrid stats={listSummaryStats(activity, decouplingPercent, units)} />
+      <StatGrid stats={listSummaryStats(activity, decouplingPercent, units)} hasLongValues />
       {isUnrated(activity) && (
         <>
           <AppText color="onSurfaceSecondary">

@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { RecordCell } from './RecordCell';
+
+/** With large text the target takes a line of its own, above the two records. */
+function useTargetStyle() {
+  return useIsTextLarge() ? styles.targetLine : styles.targetColumn;
+}
 
 /** The titles above ComparisonRows. `columns` is `{ currentLabel, referenceLabel, isCurrentLinked }`. */
 export function ComparisonHeader({ title, columns, currentColor = 'onSurfaceTertiary' }) {
   return (
     <View aria-hidden style={styles.row}>
-      <AppText variant="caption" color="onSurfaceTertiary" style={styles.target}>
+      <AppText variant="caption" color="onSurfaceTertiary" style={useTargetStyle()}>
         {title}
       </AppText>
       <AppText variant="caption" color={currentColor} style={styles.title}>
@@ -33,7 +39,7 @@ export function ComparisonRow({
 }) {
   return (
     <View style={[styles.row, style]}>
-      <AppText variant="bodyStrong" style={styles.target}>
+      <AppText variant="bodyStrong" style={useTargetStyle()}>
         {targetLabel}
       </AppText>
       <RecordCell
@@ -59,7 +65,8 @@ export function ComparisonRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  target: { width: '26%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  targetColumn: { width: '27%' },
+  targetLine: { width: '100%' },
   title: { flex: 1 },
 });

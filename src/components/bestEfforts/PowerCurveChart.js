@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { formatNumber } from '../../utils/formatNumbers';
+import { formatSignedNumber } from '../../utils/formatNumbers';
 import { Chart } from '../charts/Chart';
 import { ComparisonHeader, ComparisonRow } from './ComparisonRow';
 import { describeRecord, formatEffortDuration } from './formatEfforts';
@@ -34,10 +34,10 @@ function buildPanel(comparison) {
   };
 }
 
-/** Says how the current record of `row` relates to its reference, as "96% of best". */
-function formatShareOfReference({ current, reference }) {
-  if (!current || !reference) return 'Nothing to compare';
-  return `${formatNumber((current.value / reference.value) * 100)}% of best`;
+/** Formats how far the current record is from its reference, as "−4%". */
+function formatDifference({ current, reference }) {
+  if (!current || !reference) return 'Best effort';
+  return `${formatSignedNumber((current.value / reference.value - 1) * 100)}%`;
 }
 
 /** Plots the current and the reference records of `comparison` over a logarithmic axis of duration. */
@@ -67,7 +67,7 @@ export function PowerCurveChart({ comparison, measure, columns }) {
           row={row}
           measure={measure}
           columns={columns}
-          currentCaption={formatShareOfReference(row)}
+          currentCaption={formatDifference(row)}
           currentColor="power"
         />
       </View>

@@ -2,7 +2,7 @@ import { buildLaps, buildRecording } from '../../../test/buildRecording';
 import { addActivity, createTestContext } from '../../../test/createTestContext';
 import { applyFtpChanges } from '../thresholds';
 import { loadActivityDetail, loadActivityStream } from './activityDetail';
-import { editActivity } from './editActivity';
+import { saveActivity } from './saveActivity';
 
 let context;
 
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 async function addRide(columns, changes) {
   const { activity } = await addActivity(context, buildRecording(columns, { laps: buildLaps(2) }));
-  if (changes) await editActivity(context, { activityId: activity.id, changes });
+  if (changes) await saveActivity(context, { activityId: activity.id, changes });
   return activity.id;
 }
 

@@ -1,0 +1,27 @@
+import { buildRecording } from '../../test/buildRecording';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openLatestActivity } from '../support/openLatestActivity';
+
+/** Returns a power column that falls from `peakW` towards `steadyW`. */
+const createFadingPower = (peakW, steadyW) => (second) =>
+  Math.round(steadyW + (peakW - steadyW) * Math.exp(-second / 40));
+const buildRun = (speedMps, options) =>
+  buildRecording({ speedMps, hr: 155, powerW: createFadingPower(450, 280) }, { sport: 'run', ...options });
+
+test('new bests and the best efforts in Trends', async ({ app, page }) => {
+  await app.openOnboarded({ profile: { sports: ['ride', 'run'] } });
+  await app.addActivities(
+    buildRecording({ powerW: createFadingPower(1050, 215) }, { date: '2025-06-14', movingSec: 7300 }),
+    buildRun(3.6, { date: '2025-10-12', movingSec: 11_800 }),
+    buildRecording({ powerW: createFadingPower(700, 220) }, { date: '2026-12-19' }),
+    buildRun(3.9, { date: '2027-01-03' }),
+    buildRecording({ powerW: createFadingPower(820, 262) }),
+  );
+  await openLatestActivity({ app, page });
+  await captureScreen(page, 'detail-new-bests');
+  await app.tapButton('Back');
+  await app.openTab('Trends');
+  await page.getByRole('radio', { name: 'W/kg' }).tap();
+  await captureScreen(page, 'trends-best-efforts');
+});
