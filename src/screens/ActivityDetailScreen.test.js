@@ -56,7 +56,7 @@ describe('timeline', () => {
     ]);
     const chart = screen.getByLabelText('Timeline of power, heart rate over 1 h 00 min');
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-    expect(chart).toHaveAccessibilityValue({ text: '31:00: Power 300 W, Heart rate 140 bpm' });
+    expect(chart).toHaveAccessibilityValue({ text: '31:00: Power 300\u00A0W, Heart rate 140\u00A0bpm' });
   });
 
   test('a ride over two hours explains its averaged lines', async () => {

@@ -24,7 +24,8 @@ export function formatRunDistance(distanceM) {
 export function measureRecord(record, measure) {
   if (!record) return { value: MISSING_VALUE, unit: '' };
   if (measure === 'seconds') return { value: formatDuration(record.value), unit: '' };
-  if (measure === 'wattsPerKg') return { value: formatNumber(record.value, record.value < 10 ? 2 : 1), unit: 'W/kg' };
+  if (measure === 'wattsPerKg')
+    return { value: formatNumber(record.value, record.value < 10 ? 2 : 1), unit: 'W/kg' };
   return { value: formatNumber(record.value), unit: 'W' };
 }
 
