@@ -1,9 +1,15 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { addActivity, readTable } from '../../test/createTestContext';
 import { pressButton } from '../../test/formActions';
 import { openActivitiesTab } from '../../test/openActivitiesTab';
 
 const addRide = (context) => addActivity(context, { avgPowerW: 250, distanceM: 32_100 });
+
+function addHealthRun({ healthSource }) {
+  const [startAt, endAt] = [10, 11].map((hour) => new Date(2027, 0, 11, hour).toISOString());
+  healthSource.addWorkouts([{ key: 'workout', sport: 'run', startAt, endAt }]);
+}
 
 async function syncFromMenu() {
   await pressButton('Add activity');
@@ -39,11 +45,16 @@ test('an unrated row is rated from the list', async () => {
   expect(await screen.findByRole('button', { name: /49 TSS$/ })).toBeOnTheScreen();
 });
 
+test('pulling the list down syncs the health store', async () => {
+  const context = await openActivitiesTab(({ healthSource }) => healthSource.setState('granted'));
+  await screen.findByText('No activities yet');
+  addHealthRun(context);
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  expect(await screen.findByText('Morning run')).toBeOnTheScreen();
+});
+
 test('a first sync asks for permission and reports the added workout', async () => {
-  const [startAt, endAt] = [10, 11].map((hour) => new Date(2027, 0, 11, hour).toISOString());
-  const context = await openActivitiesTab(({ healthSource }) =>
-    healthSource.addWorkouts([{ key: 'workout', sport: 'run', startAt, endAt }]),
-  );
+  const context = await openActivitiesTab(addHealthRun);
   await syncFromMenu();
   expect(await screen.findByText('1 workout added')).toBeOnTheScreen();
   expect(await readTable(context, 'Activity')).toHaveLength(1);

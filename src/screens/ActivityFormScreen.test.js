@@ -82,6 +82,12 @@ test('Cancel asks before it discards an edit', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('Cancel closes an untouched form without asking', async () => {
+  await openManualForm();
+  await pressButton('Cancel');
+  expect(await screen.findByRole('heading', { name: 'Activities' })).toBeOnTheScreen();
+});
+
 test('opening and saving in imperial units changes no stored value', async () => {
   const context = await openActivitiesTab(
     (seedContext) => addActivity(seedContext, { distanceM: 32_123.4, avgPowerW: 201.7 }),
