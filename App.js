@@ -11,6 +11,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ICON_FONT_FILES } from './src/components/Icon';
 import { OverlayProvider } from './src/components/overlay/OverlayProvider';
 import { createQueryClient } from './src/hooks/createQueryClient';
+import { useDataResetCount } from './src/hooks/useDataReset';
 import { useFlagQuery } from './src/hooks/useFlag';
 import { ServiceContext } from './src/hooks/useServices';
 import { useStartup } from './src/hooks/useStartup';
@@ -43,6 +44,7 @@ export function App({ adapters, children }) {
 function AppContent({ adapters, children }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
   const startup = useStartup(adapters);
+  const dataResetCount = useDataResetCount();
   const themePreference = useFlagQuery(adapters, 'themePreference');
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = themePreference.data in PALETTES ? themePreference.data : systemScheme;
@@ -63,9 +65,13 @@ function AppContent({ adapters, children }) {
         <ServiceContext value={startup.data ?? adapters}>
           <OverlayProvider>
             {startup.data ? (
-              <RootNavigator />
+              <RootNavigator key={dataResetCount} />
             ) : (
-              <StartupErrorScreen error={startup.error} onRetry={() => startup.refetch()} />
+              <StartupErrorScreen
+                error={startup.error}
+                isRetrying={startup.isFetching}
+                onRetry={() => startup.refetch()}
+              />
             )}
             {startup.data && children}
           </OverlayProvider>

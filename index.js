@@ -1,5 +1,6 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import { registerRootComponent } from 'expo';
+import * as FileSystem from 'expo-file-system';
 import * as SQLite from 'expo-sqlite';
 import { Platform } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
@@ -13,7 +14,7 @@ import { createHealthKitSource } from './src/adapters/health/createHealthKitSour
 
 const adapters = {
   ...createDeviceAdapters(),
-  databaseFile: createDatabaseFile(SQLite),
+  databaseFile: createDatabaseFile(SQLite, FileSystem),
   healthSource:
     Platform.OS === 'ios' ? createHealthKitSource(HealthKit) : createHealthConnectSource(HealthConnect),
 };

@@ -1,3 +1,4 @@
+import * as FileSystem from 'expo-file-system';
 import * as SQLite from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createDeviceAdapters } from '../src/adapters/createDeviceAdapters';
@@ -19,6 +20,7 @@ const DEFAULT_SETTINGS = {
 export async function createDevEnvironment() {
   const deviceAdapters = createDeviceAdapters();
   const { flagStorage } = deviceAdapters;
+  const databaseFile = createDatabaseFile(SQLite, FileSystem);
   const clock = createSettableClock();
   const fakeHealthSource = createFakeHealthSource({ clock });
   let settings = DEFAULT_SETTINGS;
@@ -42,8 +44,8 @@ export async function createDevEnvironment() {
     changeSettings,
     adapters: {
       ...deviceAdapters,
-      databaseFile: createDatabaseFile(SQLite),
-      ...(Platform.OS === 'web' && createBrowserAdapters()),
+      databaseFile,
+      ...(Platform.OS === 'web' && createBrowserAdapters(databaseFile)),
       clock,
       healthSource: { ...fakeHealthSource, requestPermission },
     },

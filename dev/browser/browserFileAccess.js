@@ -82,5 +82,10 @@ export function createBrowserFileAccess() {
     },
 
     clearTemporaryFiles: async () => filesByUri.clear(),
+
+    /** Not part of the adapter: on a phone, SQLite writes to the file itself. */
+    overwriteFile(uri, bytes) {
+      filesByUri.set(uri, new File([bytes], getFile(uri).name));
+    },
   };
 }

@@ -20,6 +20,12 @@ export function createDevActions({ environment, context, queryClient }) {
       await actions.setHealthState({ healthState: 'granted' });
     },
 
+    /** Makes the profile unreadable: the screens fail now, and the database fails to open at the next launch. */
+    damageDatabase: () =>
+      context.database.runTransaction((transaction) =>
+        transaction.runAsync("UPDATE Profile SET sports = '{'"),
+      ),
+
     async setNow(instant) {
       await environment.changeSettings({ clockOffsetMs: new Date(instant).getTime() - Date.now() });
       await refreshDerivedData(context);

@@ -13,7 +13,7 @@ import { useServiceContext, useServiceMutation } from './useServices';
  * health store on that return too, and as soon as there is a profile: at launch or after onboarding.
  */
 export function useForegroundRefresh() {
-  const { clock } = useServiceContext();
+  const { clock, isDerivedDataStale } = useServiceContext();
   const currentDate = useCurrentDate();
   const refresh = useServiceMutation(refreshDerivedData, {
     errorMessage: 'Couldn’t update today’s figures.',
@@ -21,6 +21,7 @@ export function useForegroundRefresh() {
   const healthSync = useAutomaticHealthSync();
   const hasProfile = Boolean(useProfile().data);
 
+  const startRefresh = useEffectEvent(() => refresh.mutate());
   const startHealthSync = useEffectEvent(() => healthSync.mutate());
   const handleAppStateChange = useEffectEvent((appState) => {
     if (appState !== 'active') return;
@@ -31,6 +32,10 @@ export function useForegroundRefresh() {
     if (toLocalDate(clock.getNow()) !== currentDate) refresh.mutate();
   });
 
+  // A refresh that failed at launch is repeated here, where a failure can be shown.
+  useEffect(() => {
+    if (isDerivedDataStale) startRefresh();
+  }, [isDerivedDataStale]);
   useEffect(() => {
     if (hasProfile) startHealthSync();
   }, [hasProfile]);

@@ -7,6 +7,8 @@ import { AboutScreen } from '../screens/AboutScreen';
 import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
 import { ActivityFormScreen } from '../screens/ActivityFormScreen';
 import { CheckInScreen } from '../screens/CheckInScreen';
+import { BackupScreen } from '../screens/BackupScreen';
+import { DeleteDataScreen } from '../screens/DeleteDataScreen';
 import { HealthScreen } from '../screens/HealthScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { LapsScreen } from '../screens/LapsScreen';
@@ -70,6 +72,8 @@ export function RootNavigator() {
             <Stack.Screen name="ThresholdForm" component={ThresholdFormScreen} />
             <Stack.Screen name="Zones" component={ZonesScreen} />
             <Stack.Screen name="Health" component={HealthScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </Stack.Group>
         ) : (

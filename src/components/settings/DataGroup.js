@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLastBackupAt } from '../../hooks/useBackup';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { formatLastBackup } from '../backup/backupText';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
 export function DataGroup() {
   const navigation = useNavigation();
+  const lastBackupAt = useLastBackupAt();
+  const today = useCurrentDate();
   return (
     <ListGroup
       title="Your data"
@@ -13,6 +18,7 @@ export function DataGroup() {
         icon="archive"
         iconColor="ctl"
         label="Backup and restore"
+        description={formatLastBackup(lastBackupAt, today)}
         onPress={() => navigation.navigate('Backup')}
       />
       <ListRow

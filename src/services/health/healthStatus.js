@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 import { hasRecoverySamples } from '../../database/healthSampleRepository';
 import { runEdit } from '../derived/updateDerivedData';
 import {
+  getRestoredStateChanges,
   getSyncState,
   isReadablePermission,
   isRecoveryAccessUnavailable,
@@ -17,11 +18,13 @@ const RECENT_DAY_COUNT = 7;
  * that the last sync or request saw. `isUnavailable` means that HRV and sleep cannot be read, or that a
  * sync has found none for RECENT_DAY_COUNT days, which is all that a denial looks like on iOS.
  */
-export async function getHealthStatus({ database, clock, healthSource }) {
+export async function getHealthStatus(context) {
+  const { database, clock, healthSource } = context;
   const { storeName } = healthSource;
   const recentAt = subDays(clock.getNow(), RECENT_DAY_COUNT).toISOString();
   const { lastSyncAt, lastError, ...stored } = await database.runRead(async (connection) => ({
     ...(await getSyncState(connection)),
+    ...(await getRestoredStateChanges(context)),
     isAccessUnavailable: await isRecoveryAccessUnavailable(connection),
     hasRecentSamples: await hasRecoverySamples(connection, recentAt),
   }));

@@ -8,10 +8,12 @@ import { updateDerivedData } from '../derived/updateDerivedData';
 import { storeSampleChanges } from './storeSampleChanges';
 import { storeWorkout } from './storeWorkout';
 import {
+  getRestoredStateChanges,
   getSyncState,
   isReadablePermission,
   recordPermission,
   setRecoveryAccess,
+  unmarkSyncStateRestored,
   updateSyncState,
 } from './syncState';
 import { READ_TIMEOUT_MS, withTimeout } from './withTimeout';
@@ -126,13 +128,16 @@ async function runSync(context) {
   const runId = `${clock.getNow().getTime()}-${Math.random()}`;
   const syncState = await database.runTransaction(async (transaction) => {
     if (!(await getProfile(transaction))) return null;
-    await updateSyncState(transaction, { runId });
+    await updateSyncState(transaction, { ...(await getRestoredStateChanges(context)), runId });
     return getSyncState(transaction);
   });
   if (!syncState) return { status: 'skipped', ...NO_CHANGES };
 
   try {
-    return await executeRun({ ...context, runTransaction: createGuardedRunner(database, runId) }, syncState);
+    const runTransaction = createGuardedRunner(database, runId);
+    // Guarded, so that the mark of a restore that has happened since is kept.
+    await runTransaction(() => unmarkSyncStateRestored(context));
+    return await executeRun({ ...context, runTransaction }, syncState);
   } catch (error) {
     if (error instanceof SyncCancelledError) return { status: 'skipped', ...NO_CHANGES };
     throw error;

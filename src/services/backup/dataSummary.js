@@ -1,0 +1,6 @@
+import { summarizeData } from '../../database/maintenance';
+
+/** Resolves what the phone holds; see summarizeData. */
+export function loadDataSummary({ database }) {
+  return database.runRead(summarizeData);
+}
