@@ -139,3 +139,13 @@ test('the exported workout decodes to the steps and watts on the screen', async 
     customTargetValueHigh: 1258,
   });
 });
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('the ring fills to the score', async ({ app, page }) => {
+    await openAfterNight(app, { hrvMs: 51, sleepMin: 240 });
+    // A score of 50 leaves half of the circumference, 295.3, empty.
+    await expect(page.locator('circle[stroke-dashoffset]')).toHaveAttribute('stroke-dashoffset', /^147\.6/);
+  });
+});

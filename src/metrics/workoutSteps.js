@@ -45,7 +45,7 @@ const TEMPLATES = {
   rest: { zone: REST_ZONE, durationMin: 30, mainSets: [{ repeatCount: 1, repeatMin: 30 }] },
 };
 
-export function sumStepMinutes(steps) {
+function sumStepMinutes(steps) {
   return sumValues(steps.map(({ durationMin }) => durationMin));
 }
 

@@ -1,4 +1,5 @@
 import { Card } from '../components/Card';
+import { CardHeader } from '../components/CardHeader';
 import { CheckInRow } from '../components/checkIn/CheckInRow';
 import { Screen } from '../components/layout/Screen';
 import { ScrollContent } from '../components/layout/ScrollContent';
@@ -47,6 +48,7 @@ export function RecoveryScreen({ navigation }) {
                 ))}
               </ListGroup>
               <Card>
+                <CardHeader icon="sunny-outline" title="This morning" />
                 <StatGrid stats={listUnscoredStats(recovery, units)} />
               </Card>
               <CheckInRow onPress={() => navigation.navigate('CheckIn')} />

@@ -22,6 +22,8 @@ export function TodayScreen({ navigation }) {
   const today = useToday();
   const healthStatus = useHealthStatus().data;
   const sync = useHealthSync();
+  // A separate mutation, so that only a pull shows the pull-to-refresh spinner.
+  const pullSync = useHealthSync();
 
   function reportSync({ status }) {
     if (status === 'synced') showToast('Health data refreshed');
@@ -34,11 +36,11 @@ export function TodayScreen({ navigation }) {
 
   const refreshControl = (
     <RefreshControl
-      refreshing={sync.status === 'pending'}
+      refreshing={pullSync.status === 'pending'}
       tintColor={colors.tint}
       colors={[colors.tint]}
       progressBackgroundColor={colors.surfaceContainer}
-      onRefresh={refreshHealthData}
+      onRefresh={() => pullSync.mutate(undefined, { onSuccess: reportSync })}
     />
   );
 

@@ -36,7 +36,7 @@ test('with health data but no activity it shows recovery and a workout', async (
 
 test('HRV without a baseline shows its count of nights', async () => {
   await renderToday({ samples: buildNightSamples([READY_NIGHT, READY_NIGHT, READY_NIGHT]) });
-  expect(await screen.findByText('Calibrating: 2 of 3 nights')).toBeOnTheScreen();
+  expect(await screen.findByText('Calibrating 2 of 3 nights')).toBeOnTheScreen();
 });
 
 test('a load metric is spoken with its change from yesterday', async () => {

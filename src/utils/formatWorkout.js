@@ -12,11 +12,13 @@ const STEP_NAMES = {
 const TARGET_UNITS = { power: 'W', hr: 'bpm' };
 const MAX_COOL_DOWN_MIN = 15;
 
-/** Formats as "Z4 intervals · 3 × 10 min" or "Z2 endurance · 35 min". */
+/** Formats as "Z4 intervals · 3 × 10 min" or "Z2 endurance". */
 export function formatWorkoutTitle({ zone, steps }) {
   const repeats = steps.filter(({ kind }) => kind === 'work');
-  const repeatPrefix = repeats.length > 1 ? `${repeats.length} × ` : '';
-  return joinDetails(WORKOUT_NAMES[zone - 1], `${repeatPrefix}${repeats[0].durationMin} min`);
+  return joinDetails(
+    WORKOUT_NAMES[zone - 1],
+    repeats.length > 1 && `${repeats.length} × ${repeats[0].durationMin} min`,
+  );
 }
 
 /** Names one of `steps`: "Warm up", "Endurance", "Threshold 2 of 3". */

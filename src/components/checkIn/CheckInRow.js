@@ -7,7 +7,7 @@ export function CheckInRow({ onPress }) {
       <ListRow
         icon="create-outline"
         label="Morning check-in"
-        description="Type or correct HRV, sleep, resting HR and weight"
+        description="HRV, sleep, resting HR and weight"
         onPress={onPress}
       />
     </ListGroup>

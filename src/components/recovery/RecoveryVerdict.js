@@ -6,9 +6,10 @@ import { BANDS, describeRecovery } from './recoveryText';
 import { ScoreRing } from './ScoreRing';
 
 /** The score ring beside the band and its reason, or above them with large text. */
-export function RecoveryVerdict({ recovery }) {
+export function RecoveryVerdict({ recovery, showsAdvice = false }) {
   const isTextLarge = useIsTextLarge();
-  const { label, color } = BANDS[recovery.band];
+  const { label, color, advice } = BANDS[recovery.band];
+  const reason = describeRecovery(recovery);
   return (
     <View style={isTextLarge ? styles.column : styles.row}>
       <ScoreRing score={recovery.score} color={color} />
@@ -16,7 +17,7 @@ export function RecoveryVerdict({ recovery }) {
         <AppText variant="subtitle" color={color}>
           {label}
         </AppText>
-        <AppText color="onSurfaceSecondary">{describeRecovery(recovery)}</AppText>
+        <AppText color="onSurfaceSecondary">{showsAdvice && advice ? `${reason} ${advice}` : reason}</AppText>
       </View>
     </View>
   );

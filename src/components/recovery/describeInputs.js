@@ -29,7 +29,7 @@ function describeHrv({ hrvMs, hrvBaseline: { meanMs, valueCount } }, healthStatu
   if (meanMs === null) {
     const note = `${valueCount} of ${MIN_HRV_BASELINE_COUNT} nights`;
     return {
-      note: `Calibrating: ${note}`,
+      note: `Calibrating\n${note}`,
       detail: `Calibrating: ${note}. Your baseline needs ${MIN_HRV_BASELINE_COUNT} of the last 7 nights, measured in the same way.`,
     };
   }

@@ -29,6 +29,8 @@ const FINDINGS = {
     { min: -Infinity, isGood: false, text: 'you’re carrying heavy fatigue' },
   ],
 };
+// Good findings fill a sentence up to this count.
+const FINDING_COUNT = 2;
 const SOLE_INPUT_PREFIXES = { hrv: 'From HRV alone', sleep: 'From sleep alone', tsb: 'From form alone' };
 
 /** Returns the finding of the input `name`, which must be present. */
@@ -42,17 +44,21 @@ function joinFindings(findings) {
   return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
 }
 
-/** Returns the reason for the band, and its advice. A poor input is always named. */
+/** Returns the reason for the band: its poor inputs, unless two good ones have made it ready. */
 export function describeRecovery(recovery) {
   const { band, inputs } = recovery;
   if (band === 'unknown') return 'A score needs sleep, an HRV baseline or an activity.';
-  const { advice } = BANDS[band];
   const names = Object.keys(inputs).filter((name) => inputs[name]);
   const findings = names.map((name) => getFinding(recovery, name));
-  if (names.length === 1) return `${SOLE_INPUT_PREFIXES[names[0]]}: ${findings[0].text}. ${advice}`;
+  if (names.length === 1) return `${SOLE_INPUT_PREFIXES[names[0]]}: ${findings[0].text}.`;
 
-  const poorFindings = findings.filter(({ isGood }) => !isGood);
-  const goodFindings = findings.filter(({ isGood }) => isGood).slice(0, Math.max(0, 2 - poorFindings.length));
-  const sentence = [goodFindings, poorFindings].map(joinFindings).filter(Boolean).join(', but ');
-  return `${sentence[0].toUpperCase()}${sentence.slice(1)}. ${advice}`;
+  const goodFindings = findings.filter(({ isGood }) => isGood);
+  const isClearlyReady = band === 'ready' && goodFindings.length >= FINDING_COUNT;
+  const poorFindings = isClearlyReady ? [] : findings.filter(({ isGood }) => !isGood);
+  const goodCount = Math.max(0, FINDING_COUNT - poorFindings.length);
+  const sentence = [goodFindings.slice(0, goodCount), poorFindings]
+    .map(joinFindings)
+    .filter(Boolean)
+    .join(', but ');
+  return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LOAD_METRICS } from '../../constants/labels';
 import { useOverlay } from '../../hooks/useOverlay';
 import { SPACING } from '../../theme/layout';
@@ -9,6 +9,8 @@ import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
+// Below this window width, a third of the card cannot hold a value and its change in one row.
+const MIN_INLINE_WIDTH = 375;
 const CHANGE_DIRECTIONS = {
   [-1]: { icon: 'caret-down', word: 'down' },
   0: { icon: 'remove', word: 'unchanged' },
@@ -29,6 +31,7 @@ function describeChange(change) {
 /** CTL, ATL or TSB at the start of today, with its change and recent course. A tap explains it. */
 export function LoadMetric({ metric, load }) {
   const { explainMetric } = useOverlay();
+  const { width, fontScale } = useWindowDimensions();
   const { name, abbreviation } = LOAD_METRICS[metric];
   const value = formatLoadValue(metric, load.startOfDay[metric]);
   const change = load.change && describeChange(load.change[metric]);
@@ -44,7 +47,7 @@ export function LoadMetric({ metric, load }) {
           {abbreviation}
         </AppText>
       </AppText>
-      <View style={styles.figures}>
+      <View style={[styles.figures, width >= MIN_INLINE_WIDTH * fontScale && styles.inlineFigures]}>
         <Figure value={value} color={metric} />
         {change && (
           <View style={styles.change}>
@@ -61,12 +64,7 @@ export function LoadMetric({ metric, load }) {
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: SPACING.xs,
-    marginBottom: 2,
-  },
+  figures: { marginBottom: 2 },
+  inlineFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACING.xs },
   change: { flexDirection: 'row', alignItems: 'center', gap: 1, marginBottom: 2 },
 });

@@ -17,7 +17,7 @@ function formatSyncTime(lastSyncAt, today) {
 }
 
 /** The score and its three inputs. It offers the check-in while HRV or sleep has no value. */
-export function RecoveryCard({ date, recovery, healthStatus, onOpen, onCheckIn }) {
+export function RecoveryCard({ date, recovery, healthStatus, showsAdvice, onOpen, onCheckIn }) {
   const styles = useStyles(createStyles);
   const { lastSyncAt, isUnavailable } = healthStatus ?? {};
   const detail = lastSyncAt && !isUnavailable ? formatSyncTime(lastSyncAt, date) : null;
@@ -25,7 +25,7 @@ export function RecoveryCard({ date, recovery, healthStatus, onOpen, onCheckIn }
     <Card>
       <Touchable accessibilityHint="Opens the breakdown" style={styles.summary} onPress={onOpen}>
         <CardHeader icon="battery-charging" title="Recovery" detail={detail} hasChevron />
-        <RecoveryVerdict recovery={recovery} />
+        <RecoveryVerdict recovery={recovery} showsAdvice={showsAdvice} />
         <MetricColumns style={styles.inputs}>
           {describeInputs(recovery, healthStatus).map((input) => (
             <RecoveryInputTile key={input.name} input={input} />

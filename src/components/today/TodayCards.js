@@ -28,12 +28,10 @@ export function TodayCards({ today, healthStatus }) {
           date={date}
           recovery={recovery}
           healthStatus={healthStatus}
+          showsAdvice={!isRaceDay && !workout.isDone}
           onOpen={() => navigation.navigate('Recovery')}
           onCheckIn={openCheckIn}
         />
-      )}
-      {hasRecoveryInput && !isRaceDay && (
-        <WorkoutCard workout={workout} units={units} onOpen={() => navigation.navigate('Workout')} />
       )}
       {!load.hasActivities && (
         <EmptyState
@@ -42,6 +40,9 @@ export function TodayCards({ today, healthStatus }) {
         >
           <AddActivityButtons />
         </EmptyState>
+      )}
+      {hasRecoveryInput && !isRaceDay && (
+        <WorkoutCard workout={workout} units={units} onOpen={() => navigation.navigate('Workout')} />
       )}
       <LoadCard load={load}>
         <LoadWarnings load={load} />

@@ -5,6 +5,9 @@ import { AppText } from '../AppText';
 import { StepProfile } from './StepProfile';
 import { WorkoutHeadline } from './WorkoutHeadline';
 
+// U+2060 WORD JOINER keeps a range on one line.
+const NON_BREAKING_DASH = '–\u2060';
+
 /** The title, key figures, step profile and reason of `workout`, as children of a Card. */
 export function WorkoutOverview({ workout, units, profileHeight }) {
   const { sport, durationMin, targetTss, todayTss, steps, reason, isRestDay } = workout;
@@ -13,7 +16,7 @@ export function WorkoutOverview({ workout, units, profileHeight }) {
     SPORTS[sport].label,
     !isRestDay && `${durationMin} min`,
     `${isRestDay ? 'up to ' : ''}${formatNumber(targetTss)} TSS`,
-    target && formatMeasure(measureTarget(target, units, sport)),
+    target && formatMeasure(measureTarget(target, units, sport)).replace('–', NON_BREAKING_DASH),
   );
   const title = isRestDay ? `Z1 ${durationMin} min or a day off` : formatWorkoutTitle(workout);
   return (
