@@ -39,6 +39,8 @@ test('thresholds', async ({ app, page }) => {
     'Run threshold pace /km (optional), seconds': '30',
   });
   await app.tapButton('Save');
+  await page.getByRole('status').waitFor();
+  await page.getByRole('status').waitFor({ state: 'detached' });
   await captureScreen(page, 'threshold-history');
   await app.tapButton(/^From the start/);
   await captureScreen(page, 'threshold-form');

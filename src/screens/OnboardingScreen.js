@@ -51,14 +51,12 @@ export function OnboardingScreen({ navigation }) {
       <StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={showPreviousStep} />
       {step === 'welcome' && (
         <WelcomeStep
-          control={sportsForm.control}
-          onContinue={sportsForm.handleSubmit(showNextStep)}
+          form={sportsForm}
+          onContinue={showNextStep}
           onOpenPrivacy={() => navigation.navigate('Privacy')}
         />
       )}
-      {step === 'numbers' && (
-        <NumbersStep form={numbersForm} onContinue={numbersForm.handleSubmit(showNextStep)} />
-      )}
+      {step === 'numbers' && <NumbersStep form={numbersForm} onContinue={showNextStep} />}
       {step === 'health' && (
         <HealthStep
           storeName={storeName}

@@ -14,7 +14,7 @@ import { IconButton } from '../IconButton';
  * The scrolling body of a form, with `footer` (its Save button) pinned above the keyboard. The focused
  * field stays visible, and a button hides numeric keypads, which have no return key on iOS.
  */
-export function FormContent({ footer, children }) {
+export function FormContent({ scrollRef, footer, children }) {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -22,6 +22,7 @@ export function FormContent({ footer, children }) {
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - bottom + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

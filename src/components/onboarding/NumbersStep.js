@@ -39,7 +39,7 @@ export function NumbersStep({ form, onContinue }) {
   }
 
   return (
-    <FormContent footer={<Button label="Continue" onPress={onContinue} />}>
+    <FormContent footer={<Button label="Continue" onPress={form.handleSubmit(onContinue)} />}>
       <StepIntro
         title="Your numbers"
         message="They set your zones and training stress. You can change them at any time."

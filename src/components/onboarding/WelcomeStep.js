@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useRestoreFlow } from '../backup/useRestoreFlow';
 import { Button } from '../Button';
 import { FormContent } from '../layout/FormContent';
@@ -6,19 +7,27 @@ import { ListRow } from '../ListRow';
 import { SportsField } from '../settings/SportsField';
 import { WelcomeHero } from './WelcomeHero';
 
-export function WelcomeStep({ control, onContinue, onOpenPrivacy }) {
+export function WelcomeStep({ form, onContinue, onOpenPrivacy }) {
   const { startRestore, isRestoring } = useRestoreFlow();
+  const scrollRef = useRef(null);
+
+  // With large text, the sports and their error are below the fold.
+  function submitSports() {
+    return form.handleSubmit(onContinue, () => scrollRef.current.scrollToEnd())();
+  }
+
   return (
     <FormContent
+      scrollRef={scrollRef}
       footer={
         <>
-          <Button label="Get started" disabled={isRestoring} onPress={onContinue} />
+          <Button label="Get started" disabled={isRestoring} onPress={submitSports} />
           <Button label="Restore from a backup" variant="link" isBusy={isRestoring} onPress={startRestore} />
         </>
       }
     >
       <WelcomeHero />
-      <SportsField control={control} label="Which sports do you train?" />
+      <SportsField control={form.control} label="Which sports do you train?" />
       <ListGroup>
         <ListRow
           icon="lock-closed"
