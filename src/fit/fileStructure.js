@@ -104,6 +104,13 @@ export function isFitFile(bytes) {
   return hasHeader(bytes, 0);
 }
 
+/** Returns whether the part that `leadingBytes` start with is the only one in a file of `fileSize` bytes. */
+export function isSinglePartFile(leadingBytes, fileSize) {
+  if (!isFitFile(leadingBytes)) return false;
+  const dataSize = new DataView(leadingBytes.buffer, leadingBytes.byteOffset).getUint32(4, true);
+  return leadingBytes[0] + dataSize + CRC_SIZE === fileSize;
+}
+
 /** Returns false only when the file_id of every part names another standard file type. */
 export function isActivityFitFile(bytes) {
   for (const part of iterateParts(bytes)) {

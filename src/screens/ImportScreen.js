@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { ImportResultList } from '../components/import/ImportResultList';
@@ -10,6 +10,7 @@ import { StackHeader } from '../components/layout/StackHeader';
 import { useImport } from '../hooks/useImport';
 import { useImportPicker } from '../hooks/useImportPicker';
 import { GUTTER, SPACING } from '../theme/layout';
+import { useStyles } from '../theme/ThemeContext';
 import { playNotificationHaptic } from '../utils/haptics';
 
 /** Returns the activity when one picked file gave one new activity and nothing else to report, else null. */
@@ -21,6 +22,7 @@ function findOnlyActivity({ status, pickedFileCount, xmlActivityCount, results }
 }
 
 export function ImportScreen({ route, navigation }) {
+  const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const { report, isActive, stopImport } = useImport(route.params.files);
   const openPicker = useImportPicker();
@@ -67,8 +69,15 @@ export function ImportScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = (colors) => ({
   list: { flex: 1 },
-  footer: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+  footer: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
   button: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildStravaExport, GPX_TEXT } from '../../test/archive/buildExports';
 import { buildRideFile, buildTriathlonFile, writePickedFiles } from '../../test/archive/importFixtures';
 import { readTable } from '../../test/createTestContext';
+import { pressButton } from '../../test/formActions';
 import { renderOnboardedApp } from '../../test/renderApp';
 
 const TWO_RIDES = { 'a.fit': buildRideFile(5), 'b.fit': buildRideFile(6) };
@@ -13,10 +14,6 @@ beforeEach(async () => {
   context = await renderOnboardedApp();
 });
 afterEach(() => context.fileAccess.deleteAllFiles());
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }, WAIT));
-}
 
 async function pickFiles(bytesByName) {
   context.fileAccess.queuePickedFiles(writePickedFiles(context, bytesByName));
@@ -51,9 +48,9 @@ test('each result has its reason', async () => {
     'triathlon.fit': buildTriathlonFile(),
     'route.gpx': GPX_TEXT,
   });
-  expect(screen.getByText('Ride · 1:00:00 · 64 TSS')).toBeOnTheScreen();
-  expect(screen.getByText('Same ride as 5 Jan, 10:00 · Already imported')).toBeOnTheScreen();
-  expect(screen.getByText('Swim, ride and run · 39 TSS')).toBeOnTheScreen();
+  expect(screen.getByText('Ride · 5 Jan · 1:00:00 · 64 TSS')).toBeOnTheScreen();
+  expect(screen.getByText('Same ride as 5 Jan, 10:00 Already imported')).toBeOnTheScreen();
+  expect(screen.getByText('Swim, ride and run · 3 Jan · 39 TSS')).toBeOnTheScreen();
   expect(screen.getByText('Not a FIT file')).toBeOnTheScreen();
 });
 

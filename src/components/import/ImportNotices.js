@@ -32,7 +32,7 @@ export function ImportNotices({ report }) {
       {status === 'finished' && counts.saved + counts.duplicate === 0 && (
         <AppText variant="caption" color="onSurfaceTertiary">
           Formline imports .fit and .fit.gz files, and ZIP exports from Garmin Connect or Strava. For one
-          activity, choose “Export original” on their website.
+          activity, export the original file from their website.
         </AppText>
       )}
     </>

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/layout';
+import { ScrollView, StyleSheet } from 'react-native';
+import { GUTTER, SPACING } from '../../theme/layout';
 import { Chip } from '../Chip';
 import { RESULT_STATUSES } from './resultStatuses';
 
@@ -10,7 +10,14 @@ export function ImportResultFilter({ report, selectedStatus, onChange }) {
   const statuses = Object.keys(RESULT_STATUSES).filter((status) => report.counts[status] > 0);
   if (statuses.length < 2 || report.results.length < MIN_FILTERED_RESULT_COUNT) return null;
   return (
-    <View role="radiogroup" aria-label="Show results" style={styles.chips}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Show results"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       {[null, ...statuses].map((status) => (
         <Chip
           key={status}
@@ -19,10 +26,11 @@ export function ImportResultFilter({ report, selectedStatus, onChange }) {
           onPress={() => onChange(status)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, rowGap: SPACING.sm },
+  strip: { marginHorizontal: -GUTTER, marginVertical: -SPACING.xs },
+  chips: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
 });

@@ -20,11 +20,12 @@ function joinSportNames(activities) {
   return distinctNames.length > 0 ? `${distinctNames.join(', ')} and ${lastName}` : lastName;
 }
 
-function describeSavedActivities(activities) {
+function describeSavedActivities(activities, dateText) {
   const sportNames = joinSportNames(activities);
   const tss = activities.reduce((total, activity) => total + activity.tss, 0);
   return joinDetails(
     sportNames[0].toUpperCase() + sportNames.slice(1),
+    dateText,
     activities.length === 1 && formatDuration(activities[0].movingSec),
     tss > 0 && `${formatNumber(tss)} TSS`,
   );
@@ -34,10 +35,11 @@ function describeSavedActivities(activities) {
 export function describeResult({ status, error, duplicateKind }, activities, today) {
   if (status === 'failed') return error;
   if (activities.length === 0) return 'Since deleted, or replaced by a richer recording';
-  if (status === 'saved') return describeSavedActivities(activities);
   const [{ localDate, startAt }] = activities;
-  const start = `${formatRecentDate(localDate, today, 'dayMonth')}, ${formatTime(startAt)}`;
-  return joinDetails(`Same ${joinSportNames(activities)} as ${start}`, DUPLICATE_NOTES[duplicateKind]);
+  const dateText = formatRecentDate(localDate, today, 'dayMonth');
+  if (status === 'saved') return describeSavedActivities(activities, dateText);
+  const matchText = `Same ${joinSportNames(activities)} as ${dateText}, ${formatTime(startAt)}`;
+  return `${matchText}\n${DUPLICATE_NOTES[duplicateKind]}`;
 }
 
 export function formatImportTitle({ status, counts, finishedFileCount, fileCount }) {

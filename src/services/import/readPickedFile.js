@@ -3,7 +3,7 @@
 // source's estimated part of the picked file's work, and each call of `readChunks` starts from offset 0.
 import { Gunzip } from 'fflate';
 import { MAX_ARCHIVE_NESTING_DEPTH, MAX_FIT_FILE_BYTES } from '../../constants/limits';
-import { isActivityFitFile, isFitFile } from '../../fit/fileStructure';
+import { isActivityFitFile, isFitFile, isSinglePartFile } from '../../fit/fileStructure';
 import { getUserMessage, UserFacingError } from '../../utils/UserFacingError';
 import { decompressChunks, readAllBytes, readChunks, readLeadingBytes } from './archive/chunks';
 import { createArchiveBudget } from './archive/createArchiveBudget';
@@ -45,13 +45,25 @@ async function* meterChunks({ budget, passCheckpoint }, chunks) {
 }
 
 /** Resolves the bytes of a FIT or gzipped FIT `source`, or null when it holds something else. */
-async function readFitBytes(scope, source, signature) {
-  const isGzip = isGzipFile(signature);
+async function readFitBytes(scope, source, leadingBytes) {
+  const isGzip = isGzipFile(leadingBytes);
   const readContent = () =>
     isGzip ? meterChunks(scope, decompressChunks(source.readChunks(), Gunzip)) : source.readChunks();
-  if (!isFitFile(isGzip ? await readLeadingBytes(readContent(), SIGNATURE_BYTES) : signature)) return null;
+  if (!isFitFile(isGzip ? await readLeadingBytes(readContent(), SIGNATURE_BYTES) : leadingBytes)) return null;
   if (source.size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
-  return readAllBytes(readContent(), MAX_FIT_FILE_BYTES);
+  return readAllBytes(readContent());
+}
+
+/** Resolves the bytes of the archive entry `source` when it is a FIT activity, and null to skip it. */
+async function readActivityBytes(scope, source, leadingBytes) {
+  // Most entries of a Garmin export are monitoring files, which this skips without inflating them.
+  if (isSinglePartFile(leadingBytes, source.size) && !isActivityFitFile(leadingBytes)) return null;
+  const bytes = await readFitBytes(scope, source, leadingBytes);
+  if (bytes) return isActivityFitFile(bytes) ? bytes : null;
+  // An entry that was meant to be imported must not disappear among the skipped photos.
+  if (isFitPath(source.path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.notFit);
+  if (isZipPath(source.path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.damagedArchive);
+  return null;
 }
 
 async function writeChunks(file, chunks) {
@@ -89,13 +101,10 @@ async function* readEntry(scope, source, depth) {
   scope.onFileStart(fileName);
   await scope.passCheckpoint();
   try {
-    const signature = await readLeadingBytes(source.readChunks(), SIGNATURE_BYTES);
-    if (isZipFile(signature)) return yield* readNestedArchive(scope, source, depth + 1);
-    const bytes = await readFitBytes(scope, source, signature);
-    // An entry that was meant to be imported must not disappear among the skipped photos.
-    if (bytes === null && isFitPath(path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.notFit);
-    if (bytes === null && isZipPath(path)) throw new UserFacingError(IMPORT_ERROR_MESSAGES.damagedArchive);
-    if (bytes !== null && isActivityFitFile(bytes)) yield { fileName, share, bytes };
+    const leadingBytes = await readLeadingBytes(source.readChunks(), SIGNATURE_BYTES);
+    if (isZipFile(leadingBytes)) return yield* readNestedArchive(scope, source, depth + 1);
+    const bytes = await readActivityBytes(scope, source, leadingBytes);
+    if (bytes) yield { fileName, share, bytes };
     else yield { fileName, share, status: 'skipped', isXmlActivity: isXmlActivityPath(path) };
   } catch (error) {
     if (error instanceof ArchiveLimitError) throw error;
@@ -121,10 +130,10 @@ async function* readArchive(scope, reader, archiveShare, depth) {
 
 async function* readOpenFile(scope, reader, fileName) {
   const source = { size: reader.size, readChunks: () => readChunks(reader, 0, reader.size) };
-  const signature = await reader.readRange(0, SIGNATURE_BYTES);
-  if (isZipFile(signature)) return yield* readArchive(scope, reader, 1, 0);
+  const leadingBytes = await reader.readRange(0, SIGNATURE_BYTES);
+  if (isZipFile(leadingBytes)) return yield* readArchive(scope, reader, 1, 0);
   if (reader.size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
-  const bytes = await readFitBytes(scope, source, signature);
+  const bytes = await readFitBytes(scope, source, leadingBytes);
   if (bytes === null) throw new UserFacingError(IMPORT_ERROR_MESSAGES.notFit);
   yield { fileName, share: 1, bytes };
 }

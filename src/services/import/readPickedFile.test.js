@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { deflateRawSync, gzipSync } from 'node:zlib';
 import { buildStravaExport } from '../../../test/archive/buildExports';
 import { buildZipFile } from '../../../test/archive/buildZipFile';
 import { buildRideFile, corruptBytes, importBytes, listOutcomes } from '../../../test/archive/importFixtures';
@@ -52,6 +52,12 @@ test.each([
   expect(listOutcomes(await importZip([{ ...RIDE, path }]))).toEqual([[expectedName, 'saved']]);
 });
 
+test('an entry that starts with 2 KB of empty DEFLATE blocks is read', async () => {
+  const emptyBlocks = Buffer.from('000000ffff'.repeat(400), 'hex');
+  const data = Buffer.concat([emptyBlocks, deflateRawSync(RIDE.bytes)]);
+  expect(listOutcomes(await importZip([{ ...RIDE, data }]))).toEqual([['ride.fit', 'saved']]);
+});
+
 test('the path of a nested archive never reaches the file system', async () => {
   const createTemporaryFile = jest.spyOn(context.fileAccess, 'createTemporaryFile');
   await importZip([{ path: '../../part.zip', bytes: buildZipFile([RIDE]) }]);
@@ -69,6 +75,11 @@ test('a monitoring file is skipped before it is hashed or parsed', async () => {
   const report = await importZip([{ path: 'm.fit', bytes: buildFitFile({ fileType: 'monitoring' }) }, RIDE]);
   expect(report.counts.skipped).toBe(1);
   expect(computeSha256).toHaveBeenCalledTimes(1);
+});
+
+test('an activity that is chained after a settings file is imported', async () => {
+  const bytes = Buffer.concat([buildFitFile({ fileType: 'settings' }), RIDE.bytes]);
+  expect(listOutcomes(await importZip([{ path: 'chained.fit', bytes }]))).toEqual([['chained.fit', 'saved']]);
 });
 
 test('GPX and TCX activities are counted, and routes are not', async () => {

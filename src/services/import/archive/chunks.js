@@ -1,4 +1,5 @@
 // File content travels as an async iterable of Uint8Array chunks, so that no archive is held in memory.
+import { MAX_FIT_FILE_BYTES } from '../../../constants/limits';
 import { UserFacingError } from '../../../utils/UserFacingError';
 import { IMPORT_ERROR_MESSAGES } from '../importErrors';
 
@@ -46,31 +47,36 @@ export async function* decompressChunks(chunks, Decompressor) {
   yield* outputChunks;
 }
 
-function joinChunks(chunks, byteCount) {
+/** Resolves the first of `chunks` that together reach `minByteCount` bytes, or all of them. */
+async function takeChunks(chunks, minByteCount) {
+  const takenChunks = [];
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    takenChunks.push(chunk);
+    byteCount += chunk.length;
+    if (byteCount >= minByteCount) break;
+  }
+  return { takenChunks, byteCount };
+}
+
+function joinChunks({ takenChunks, byteCount }) {
   const bytes = new Uint8Array(byteCount);
   let offset = 0;
-  for (const chunk of chunks) {
+  for (const chunk of takenChunks) {
     bytes.set(chunk, offset);
     offset += chunk.length;
   }
   return bytes;
 }
 
-/** Resolves the first chunks that reach `minByteCount` bytes, or all of them, as one Uint8Array. */
+/** Resolves at least `minByteCount` bytes of `chunks`, unless there are fewer. */
 export async function readLeadingBytes(chunks, minByteCount) {
-  const leadingChunks = [];
-  let byteCount = 0;
-  for await (const chunk of chunks) {
-    leadingChunks.push(chunk);
-    byteCount += chunk.length;
-    if (byteCount >= minByteCount) break;
-  }
-  return joinChunks(leadingChunks, byteCount);
+  return joinChunks(await takeChunks(chunks, minByteCount));
 }
 
-/** Resolves all `chunks` as one Uint8Array, and refuses them as soon as they exceed `maxByteCount`. */
-export async function readAllBytes(chunks, maxByteCount) {
-  const bytes = await readLeadingBytes(chunks, maxByteCount + 1);
-  if (bytes.length > maxByteCount) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
-  return bytes;
+/** Resolves all bytes of `chunks`, and refuses them as soon as they exceed the size limit of a FIT file. */
+export async function readAllBytes(chunks) {
+  const content = await takeChunks(chunks, MAX_FIT_FILE_BYTES + 1);
+  if (content.byteCount > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
+  return joinChunks(content);
 }
