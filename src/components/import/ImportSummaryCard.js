@@ -68,11 +68,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  title: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  title: { flexGrow: 1, flexShrink: 1, fontVariant: ['tabular-nums'] },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   count: { flexGrow: 1 },
 });

@@ -44,7 +44,8 @@ test('a third level of nesting is refused', async () => {
 test.each([true, false])('all 70,000 entries are listed when isZip64 is %s', async (isZip64) => {
   const [{ uri }] = writePickedFiles(context, { file: buildZipFile(buildEmptyEntries(70_000), { isZip64 }) });
   const reader = await context.fileAccess.openReader(uri);
-  expect(await listZipEntries(reader, 200_000)).toHaveLength(70_000);
+  const entries = await listZipEntries(reader, { maxEntryCount: 200_000, passCheckpoint: () => {} });
+  expect(entries).toHaveLength(70_000);
   await reader.close();
 });
 

@@ -111,6 +111,18 @@ test('stop inside a nested archive removes its temporary file', async () => {
   expect(context.fileAccess.listTemporaryFiles()).toEqual([]);
 });
 
+test('a database failure inside a nested archive removes its temporary file', async () => {
+  const archive = buildZipFile([
+    { path: 'part.zip', bytes: buildZipFile([{ path: 'a.fit', bytes: THREE_RIDES['a.fit'] }]) },
+  ]);
+  runAtFile(1, () =>
+    jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('I/O error')),
+  );
+  const report = await importBytes(context, { 'export.zip': archive });
+  expect(report).toMatchObject({ status: 'storageFailed', results: [] });
+  expect(context.fileAccess.listTemporaryFiles()).toEqual([]);
+});
+
 test('files added during an import join its report', async () => {
   const queue = createImportQueue(context);
   runAtFile(1, () => queue.addFiles(writePickedFiles(context, { 'd.fit': buildRideFile(8) })));

@@ -113,8 +113,10 @@ async function* readEntry(scope, source, depth) {
 }
 
 async function* readArchive(scope, reader, archiveShare, depth) {
-  const entries = await listZipEntries(reader, scope.budget.getRemainingEntryCount());
-  scope.budget.consumeEntries(entries.length);
+  const { budget, passCheckpoint } = scope;
+  const maxEntryCount = budget.getRemainingEntryCount();
+  const entries = await listZipEntries(reader, { maxEntryCount, passCheckpoint });
+  budget.consumeEntries(entries.length);
   scope.onArchiveOpen(entries.length);
   const totalCost = entries.reduce((total, entry) => total + estimateEntryCost(entry), 0);
   for (const entry of entries) {

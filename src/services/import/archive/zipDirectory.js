@@ -16,6 +16,7 @@ const ZIP64_ENTRY_FIELDS = ['size', 'compressedSize', 'headerOffset'];
 const ENCRYPTED_FLAG = 1;
 const MAX_DIRECTORY_BYTES = MAX_ARCHIVE_ENTRY_COUNT * 320;
 const MAX_PATH_BYTES = 512;
+const ENTRIES_PER_CHECKPOINT = 1000;
 
 function assertIntact(condition) {
   if (!condition) throw new UserFacingError(IMPORT_ERROR_MESSAGES.damagedArchive);
@@ -115,7 +116,7 @@ export function isZipFile(bytes) {
  * Resolves the file entries of the ZIP in `reader`, and refuses more than `maxEntryCount`. Each is
  * `{ path, isEncrypted, method, crc, compressedSize, size, headerOffset }`.
  */
-export async function listZipEntries(reader, maxEntryCount) {
+export async function listZipEntries(reader, { maxEntryCount, passCheckpoint }) {
   const { declaredCount, size, offset } = await locateDirectory(reader);
   assertIntact(offset + size <= reader.size && declaredCount * ENTRY_RECORD.size <= size);
   assertEntryLimit(declaredCount <= maxEntryCount && size <= MAX_DIRECTORY_BYTES);
@@ -126,6 +127,7 @@ export async function listZipEntries(reader, maxEntryCount) {
     const { entry, nextOffset } = readEntryRecord(directory, recordOffset);
     if (!entry.path.endsWith('/')) entries.push(entry);
     assertEntryLimit(entries.length <= maxEntryCount);
+    if (entries.length % ENTRIES_PER_CHECKPOINT === 0) await passCheckpoint();
     recordOffset = nextOffset;
   }
   return entries;
