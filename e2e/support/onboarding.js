@@ -1,12 +1,5 @@
+import { VALID_NUMBERS } from '../../test/onboardingInputs';
 import { expect } from './fixtures';
-
-const VALID_NUMBERS = {
-  'FTP (optional)': '250',
-  Weight: '70',
-  'Threshold HR': '170',
-  'Max HR': '190',
-  'Resting HR': '50',
-};
 
 /** Goes from the welcome step to "Your numbers" and fills it. `numbers` overrides inputs by their label. */
 export async function fillOnboarding(app, { sports = ['Ride'], numbers } = {}) {

@@ -2,15 +2,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { BackHandler, Platform } from 'react-native';
 import { createTestAdapters } from '../../test/createTestContext';
 import { fillInputs, pressButton } from '../../test/formActions';
+import { VALID_NUMBERS } from '../../test/onboardingInputs';
 import { renderApp } from '../../test/renderApp';
-
-const VALID_NUMBERS = {
-  'FTP (optional)': '250',
-  Weight: '70',
-  'Threshold HR': '170',
-  'Max HR': '190',
-  'Resting HR': '50',
-};
 
 let adapters, connection;
 

@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { useLastBackupAt } from '../../hooks/useBackup';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { SPACING } from '../../theme/layout';
 import { countDaysBetween, toLocalDate } from '../../utils/dates';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IconBadge } from '../IconBadge';
+import { StatusCard } from '../StatusCard';
 import { formatLastBackup } from './backupText';
 
 const RECENT_DAY_COUNT = 30;
@@ -17,24 +13,13 @@ export function BackupStatusCard({ message, children }) {
   const isRecent =
     Boolean(lastBackupAt) && countDaysBetween(toLocalDate(lastBackupAt), today) <= RECENT_DAY_COUNT;
   return (
-    <Card>
-      <View style={styles.header}>
-        <IconBadge
-          name={isRecent ? 'shield-checkmark' : 'alert-circle'}
-          color={isRecent ? 'statusSuccess' : 'statusWarning'}
-          size={48}
-        />
-        <AppText variant="subtitle" style={styles.title}>
-          {formatLastBackup(lastBackupAt, today)}
-        </AppText>
-      </View>
-      <AppText color="onSurfaceSecondary">{message}</AppText>
+    <StatusCard
+      icon={isRecent ? 'shield-checkmark' : 'alert-circle'}
+      color={isRecent ? 'statusSuccess' : 'statusWarning'}
+      title={formatLastBackup(lastBackupAt, today)}
+      message={message}
+    >
       {children}
-    </Card>
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
-});

@@ -1,10 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/layout';
 import { toLocalDate } from '../../utils/dates';
 import { formatRecentDate, formatTime } from '../../utils/formatDates';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IconBadge } from '../IconBadge';
+import { StatusCard } from '../StatusCard';
 import { getPermissionText } from './healthStatusText';
 
 function formatLastSync(lastSyncAt, today) {
@@ -16,25 +12,9 @@ function formatLastSync(lastSyncAt, today) {
 
 /** The permission and the last sync. `children` are the actions. */
 export function HealthStatusCard({ status: { permission, lastSyncAt }, today, children }) {
-  const { title, icon, color, message } = getPermissionText(permission);
   return (
-    <Card>
-      <View style={styles.header}>
-        <IconBadge name={icon} color={color} size={48} />
-        <View accessible style={styles.titles}>
-          <AppText variant="subtitle">{title}</AppText>
-          <AppText variant="caption" color="onSurfaceTertiary">
-            {formatLastSync(lastSyncAt, today)}
-          </AppText>
-        </View>
-      </View>
-      <AppText color="onSurfaceSecondary">{message}</AppText>
+    <StatusCard {...getPermissionText(permission)} caption={formatLastSync(lastSyncAt, today)}>
       {children}
-    </Card>
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
-});
