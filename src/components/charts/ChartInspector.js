@@ -20,8 +20,7 @@ function createCursorGesture(onSelect) {
     .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
     .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
     .onStart(selectEventX)
-    .onUpdate(selectEventX)
-    .onEnd(selectEventX);
+    .onUpdate(selectEventX);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(selectEventX);
   return Gesture.Race(drag, tap);
 }

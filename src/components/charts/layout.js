@@ -3,7 +3,7 @@ import { scaleLinear, scaleLog } from 'd3-scale';
 import { selectPeakIndexes } from '../../utils/downsample';
 import { formatNumber } from '../../utils/formatNumbers';
 import { clampValue, sumValues } from '../../utils/numbers';
-import { buildBarShapes, buildSeriesShapes } from './shapes';
+import { buildBarShapes, buildSeriesShapes, computeBarWidth } from './shapes';
 import { estimateLabelWidth, listRoundTicks, removeOverlappingLabels } from './ticks';
 
 export const Y_AXIS_WIDTH = 36;
@@ -13,8 +13,6 @@ const PANEL_PADDING = 9;
 // Room at both ends of a line for its stroke and dots.
 const LINE_INSET = 3;
 const MIN_TICK_SPACING = 22;
-const BAR_WIDTH_RATIO = 0.7;
-const MAX_BAR_WIDTH = 28;
 
 const isBar = ({ type }) => type === 'bar';
 
@@ -94,7 +92,7 @@ export function computeChartLayout(xAxis, panels, width) {
   const createScale = isLogarithmic ? scaleLog : scaleLinear;
   const xScale = createScale([values[0], values.at(-1)], [inset, plotWidth - inset]);
   const getX = (index) => xScale(values[index]);
-  const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
+  const barWidth = columnWidth === null ? null : computeBarWidth(columnWidth);
 
   let plotHeight = 0;
   const panelLayouts = panels.map((panel) => {
@@ -108,7 +106,7 @@ export function computeChartLayout(xAxis, panels, width) {
     plotWidth,
     plotHeight,
     xScale,
-    barWidth: columnWidth === null ? null : barWidth,
+    barWidth,
     panels: panelLayouts,
     xLabels: layOutXLabels(visibleTicks, xScale, plotWidth),
   };

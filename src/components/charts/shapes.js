@@ -5,8 +5,11 @@ import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
 const DEFAULT_STROKE_WIDTH = 2;
 const DOT_RADIUS = 2.5;
 const RANGE_OPACITY = 0.16;
-const BAR_RADIUS = 3;
-const BAR_SEGMENT_GAP = 1;
+const BAR = { widthRatio: 0.7, maxWidth: 28, radius: 3, segmentGap: 1 };
+
+export function computeBarWidth(columnWidth) {
+  return Math.min(columnWidth * BAR.widthRatio, BAR.maxWidth);
+}
 
 function buildDotPath(x, y, radius) {
   const arc = `a${radius},${radius} 0 1 0`;
@@ -14,7 +17,7 @@ function buildDotPath(x, y, radius) {
 }
 
 function buildRoundedRectPath(left, top, width, height) {
-  const radius = Math.min(BAR_RADIUS, width / 4, height / 4);
+  const radius = Math.min(BAR.radius, width / 4, height / 4);
   const arc = `a${radius},${radius} 0 0 1`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;
@@ -67,7 +70,7 @@ export function buildBarShapes(barSeries, { getX, yScale, barWidth }) {
       const base = totals[index] ?? 0;
       totals[index] = base + value;
       const [baseY, endY] = [yScale(base), yScale(base + value)];
-      const height = Math.max(Math.abs(endY - baseY) - (base === 0 ? 0 : BAR_SEGMENT_GAP), 1);
+      const height = Math.max(Math.abs(endY - baseY) - (base === 0 ? 0 : BAR.segmentGap), 1);
       return buildRoundedRectPath(getX(index) - barWidth / 2, Math.min(baseY, endY), barWidth, height);
     });
     return { paint: 'fill', color, opacity, path: paths.join('') };

@@ -36,7 +36,7 @@ export function TrendsNotice({ trends, onShowLastActivity, onShowToday }) {
     <Banner
       tone="info"
       title={`Up to ${lastDateText}`}
-      message="The day of your last activity"
+      message="Your last activity"
       action={{ label: 'Show today', onPress: onShowToday }}
     />
   );
