@@ -25,7 +25,7 @@ async function saveThresholds(app, textsByLabel) {
 }
 
 async function expectActivityStat(app, statLabel) {
-  await openActivity(app, /^Morning/);
+  await openActivity(app, /^Morning (ride|run|swim)/);
   await expect(app.getByLabel(statLabel)).toBeVisible();
 }
 
