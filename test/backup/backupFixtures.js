@@ -73,3 +73,9 @@ export function editBackup(context, bytes, sql) {
   new Database(uri).exec(`PRAGMA foreign_keys = OFF; ${sql}`).close();
   return packDatabaseFile(context, uri);
 }
+
+/** Resolves the bytes of another phone's backup of createFilledContext's data. */
+export async function createBackupBytes() {
+  const context = await createFilledContext();
+  return saveBackupBytes(context).finally(() => context.fileAccess.deleteAllFiles());
+}

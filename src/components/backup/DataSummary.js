@@ -14,7 +14,7 @@ export function DataSummary({ summary }) {
       <StatGrid
         stats={[
           buildCountStat(summary.activityCount, 'Activity', 'Activities'),
-          buildCountStat(summary.recoveryDayCount, 'Recovery day', 'Recovery days'),
+          buildCountStat(summary.recoveryDayCount, 'Health day', 'Health days'),
           buildCountStat(summary.thresholdCount, 'Threshold', 'Thresholds'),
         ]}
       />

@@ -21,7 +21,7 @@ export function StartAgainForm({ onBack, onDeleted }) {
           icon="trash"
           iconColor="statusError"
           title="Start again with no data?"
-          message="This deletes the data that Formline can’t open, for good. Restarting your phone, freeing storage or updating the app may still bring it back."
+          message="This permanently deletes the data that Formline can’t open. First try restarting your phone, freeing storage or updating the app."
         />
       </DeleteDataForm>
     </Screen>

@@ -30,7 +30,9 @@ async function readContents(connection) {
     throw new Error('The profile or the first threshold is missing');
   }
   // The derived data follows the clock, so it ends on the day of the backup.
-  return { ...contents, savedDate: await getAppState(connection, 'derivedUntilDate') };
+  const savedDate = await getAppState(connection, 'derivedUntilDate');
+  if (Number.isNaN(Date.parse(savedDate))) throw new Error(`derivedUntilDate is not a date: ${savedDate}`);
+  return { ...contents, savedDate };
 }
 
 function rejectAsDamaged(error) {

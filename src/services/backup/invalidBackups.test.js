@@ -57,6 +57,7 @@ test.each([
   ['damaged', 'a trigger', 'CREATE TRIGGER Wipe AFTER INSERT ON AppState BEGIN DELETE FROM Activity; END'],
   ['damaged', 'no profile', 'DELETE FROM Profile'],
   ['damaged', 'an unreadable profile', "UPDATE Profile SET sports = '{'"],
+  ['damaged', 'no saved date', 'DELETE FROM AppState'],
   ['damaged', 'no threshold', 'DELETE FROM Threshold'],
   ['damaged', 'a stream without its activity', 'DELETE FROM Activity'],
   ['damaged', 'an unknown sport', "PRAGMA ignore_check_constraints = ON; UPDATE Activity SET sport = 'x'"],
