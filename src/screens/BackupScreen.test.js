@@ -42,7 +42,7 @@ test('a confirmed restore replaces the data and leaves the screen', async () => 
   await pickBackup(await createBackupBytes());
   await pressButton('Replace my data');
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
-  await screen.findAllByLabelText('Settings');
+  await screen.findByLabelText(/^Fitness/);
   expect(await readTable(context, 'Activity')).toHaveLength(2);
 });
 

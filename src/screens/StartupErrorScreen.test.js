@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { createBackupBytes, createFileAdapters, queuePickedBackup } from '../../test/backup/backupFixtures';
+import {
+  addTwoRides,
+  createBackupBytes,
+  createFileAdapters,
+  queuePickedBackup,
+} from '../../test/backup/backupFixtures';
 import { fillInputs, pressButton } from '../../test/formActions';
 import { renderApp, renderOnboardedApp } from '../../test/renderApp';
 
@@ -18,7 +23,7 @@ describe('with an unreadable database', () => {
     queuePickedBackup(adapters, await createBackupBytes());
     await pressButton('Restore from a backup');
     await pressButton('Replace my data');
-    expect(await screen.findAllByLabelText('Settings')).not.toEqual([]);
+    expect(await screen.findByLabelText(/^Fitness/)).toBeOnTheScreen();
   });
 
   test('starting again without the typed word keeps the file', async () => {
@@ -37,12 +42,14 @@ describe('with an unreadable database', () => {
 });
 
 test('a full disk on a later day opens the app with an error message', async () => {
-  await renderOnboardedApp(async ({ clock, database }) => {
+  await renderOnboardedApp(async (context) => {
+    const { clock, database } = context;
+    await addTwoRides(context);
     clock.setNow(new Date(2027, 0, 15, 8));
     await database.runRead((connection) => {
       jest.spyOn(connection, 'runAsync').mockRejectedValue(new Error('disk is full'));
     });
   });
   expect(await screen.findByText('Couldn’t update today’s figures.')).toBeOnTheScreen();
-  expect(screen.getAllByLabelText('Settings')).not.toEqual([]);
+  expect(await screen.findByLabelText(/^Fitness/)).toBeOnTheScreen();
 });
