@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { configure, screen } from '@testing-library/react-native';
 import { createBackupBytes, queuePickedBackup } from '../../test/backup/backupFixtures';
 import { addActivity, readTable } from '../../test/createTestContext';
 import { pressButton } from '../../test/formActions';
 import { renderSettings } from '../../test/renderSettings';
+
+// These flows work on real files, which can take longer than the default timeout.
+configure({ asyncUtilTimeout: 15_000 });
+
+let backupBytes;
+beforeAll(async () => {
+  backupBytes = await createBackupBytes();
+});
 
 let context;
 beforeEach(async () => {
@@ -33,13 +41,13 @@ test('a failed backup shows an error and no date', async () => {
 });
 
 test('a restore shows what the backup holds and what it replaces', async () => {
-  await pickBackup(await createBackupBytes());
+  await pickBackup(backupBytes);
   expect(await screen.findByLabelText('Activities: 2')).toBeOnTheScreen();
   expect(screen.getByText(/replaces everything on this phone, including 1 activity\./)).toBeOnTheScreen();
 });
 
 test('a confirmed restore replaces the data and leaves the screen', async () => {
-  await pickBackup(await createBackupBytes());
+  await pickBackup(backupBytes);
   await pressButton('Replace my data');
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   await screen.findByLabelText(/^Fitness/);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { configure, screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import {
   addTwoRides,
@@ -9,6 +9,14 @@ import {
 import { fillInputs, pressButton } from '../../test/formActions';
 import { renderApp, renderOnboardedApp } from '../../test/renderApp';
 
+// These flows work on real files, which can take longer than the default timeout.
+configure({ asyncUtilTimeout: 15_000 });
+
+let backupBytes;
+beforeAll(async () => {
+  backupBytes = await createBackupBytes();
+});
+
 describe('with an unreadable database', () => {
   const UNREADABLE_TEXT = 'unreadable'.repeat(1000);
   let adapters;
@@ -17,10 +25,13 @@ describe('with an unreadable database', () => {
     writeFileSync(adapters.databasePath, UNREADABLE_TEXT);
     await renderApp(adapters);
   });
-  afterEach(() => adapters.fileAccess.deleteAllFiles());
+  afterEach(() => {
+    screen.unmount();
+    return adapters.fileAccess.deleteAllFiles();
+  });
 
   test('a restore opens the app', async () => {
-    queuePickedBackup(adapters, await createBackupBytes());
+    queuePickedBackup(adapters, backupBytes);
     await pressButton('Restore from a backup');
     await pressButton('Replace my data');
     expect(await screen.findByLabelText(/^Fitness/)).toBeOnTheScreen();
