@@ -82,14 +82,15 @@ async function insertScoredActivity(transaction, row, { stream, laps }, summary)
 
 /**
  * Analyses, deduplicates and stores `plainActivity`, and marks the load stale from its date.
- * An `id` is given only when a health workout is stored again with newer data.
+ * An `id` is given only when a health workout is stored again with newer data. The activities of
+ * `distinctIds` are never its duplicates.
  * Resolves `{ status, activity, match }`, where `activity` is the stored row that is kept:
  * - 'saved': it is new. A manual entry is always saved, because its form has asked about a match.
  * - 'replaced': it is richer than the stored `match`, which was removed.
  * - 'duplicate': the stored `match` has the same key or is richer.
  * - 'deleted': it is a health workout that was deleted or replaced before; `activity` is null.
  */
-export async function storeActivity(transaction, plainActivity) {
+export async function storeActivity(transaction, plainActivity, distinctIds = []) {
   const { source, externalKey, stream, sport } = plainActivity;
   const sameKeyActivity = await findActivityByKey(transaction, externalKey);
   if (sameKeyActivity) return { status: 'duplicate', activity: sameKeyActivity, match: sameKeyActivity };
@@ -97,7 +98,8 @@ export async function storeActivity(transaction, plainActivity) {
 
   const summary = stream ? summarizeStream(stream, sport) : null;
   const row = buildActivityRow(plainActivity, summary);
-  const matches = source === 'manual' ? [] : await findMatchingActivities(transaction, row);
+  const candidates = source === 'manual' ? [] : await findMatchingActivities(transaction, row);
+  const matches = candidates.filter(({ id }) => !distinctIds.includes(id));
   const richerMatch = matches.find((match) => isRicherActivity(match, row));
   if (richerMatch) {
     if (source === 'health') await writeTombstone(transaction, externalKey);

@@ -13,23 +13,27 @@ function isPlausibleSample({ metric, startAt, endAt, value }) {
   return value >= minimum && value <= maximum;
 }
 
+function findEarliestStartDate(samples) {
+  return findEarliestDate(...samples.map(({ startAt }) => toLocalDate(startAt)));
+}
+
 /**
- * Applies a page's deletions, then its new and edited samples that end on or after `sinceDate`, and marks
+ * Applies a page's deletions, edits and those new samples that end on or after `sinceDate`, and marks
  * wellness stale from the earliest affected date. Resolves the keys of the samples that were written.
  */
 export async function storeSampleChanges(transaction, { samples, deletedRecordIds }, sinceDate) {
-  const sinceAt = getStartOfDate(sinceDate).toISOString();
-  const validSamples = samples.filter((sample) => sample.endAt >= sinceAt && isPlausibleSample(sample));
   // An edit can move a sample to another date or make it implausible, so its old row is deleted too.
   const removedSamples = await deleteHealthSamples(transaction, [
     ...deletedRecordIds,
     ...samples.map(({ key }) => key),
   ]);
+  const removedDate = findEarliestStartDate(removedSamples);
+  // The new version of an edited sample can be older than sinceDate.
+  const sinceAt = getStartOfDate(findEarliestDate(sinceDate, removedDate)).toISOString();
+  const validSamples = samples.filter((sample) => sample.endAt >= sinceAt && isPlausibleSample(sample));
   await writeHealthSamples(transaction, validSamples);
 
-  const staleDate = findEarliestDate(
-    ...[...removedSamples, ...validSamples].map(({ startAt }) => toLocalDate(startAt)),
-  );
+  const staleDate = findEarliestDate(removedDate, findEarliestStartDate(validSamples));
   if (staleDate) await markWellnessStale(transaction, staleDate);
   return validSamples.map(({ key }) => key);
 }

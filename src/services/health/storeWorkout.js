@@ -1,6 +1,6 @@
 // Stores a health workout as an activity, or updates that activity when the store has more to offer.
 import { deleteActivityRow, findActivityByKey } from '../../database/activityRepository';
-import { changeActivity, storeActivity } from '../activities/storeActivity';
+import { changeActivity, findMatchingActivities, storeActivity } from '../activities/storeActivity';
 import { markLoadStale } from '../derived/staleDates';
 import { buildWorkoutActivity } from './buildWorkoutActivity';
 import { isImportCurrent, recordWorkoutRead } from './workoutQueue';
@@ -35,9 +35,11 @@ function isImprovement({ workout, lastImport }, { pointCounts }) {
 async function replaceActivity(transaction, storedActivity, activity, importedFields) {
   const { id, rpe, notes, avgHr, avgPowerW, isPowerIgnored, isHrIgnored } = storedActivity;
   const editedFields = EDITABLE_FIELDS.filter((field) => storedActivity[field] !== importedFields[field]);
+  // A match that is stored beside the activity was confirmed by the athlete, so both remain.
+  const distinctIds = (await findMatchingActivities(transaction, storedActivity)).map((match) => match.id);
   await deleteActivityRow(transaction, id);
   await markLoadStale(transaction, storedActivity.localDate);
-  const result = await storeActivity(transaction, {
+  const updatedActivity = {
     ...activity,
     ...mapFields(editedFields, (field) => storedActivity[field]),
     id,
@@ -45,7 +47,8 @@ async function replaceActivity(transaction, storedActivity, activity, importedFi
     notes,
     avgHr: activity.stream?.hr ? null : avgHr,
     avgPowerW: activity.stream?.powerW ? null : avgPowerW,
-  });
+  };
+  const result = await storeActivity(transaction, updatedActivity, distinctIds);
   if (result.activity.id === id)
     await changeActivity(transaction, result.activity, { isPowerIgnored, isHrIgnored });
 }

@@ -165,6 +165,18 @@ describe('later reads', () => {
     expect(await listActivities(context)).toMatchObject([{ ...edits, avgHr: 140 }]);
   });
 
+  test('an update keeps a matching entry that the athlete saved anyway', async () => {
+    const context = await createSyncedContext(buildWorkout({ series: {} }));
+    await addActivity(context, { startAt: getLocalInstant(-1, 10), avgPowerW: 250 });
+    context.healthSource.setWorkoutSeries('w1', buildSeries({ hr: 140 }));
+
+    await syncAt(context, 0, 9);
+    expect(await listActivities(context)).toMatchObject([
+      { source: 'health', avgHr: 140 },
+      { source: 'manual', avgPowerW: 250 },
+    ]);
+  });
+
   test('a workout that is edited in the store updates its activity', async () => {
     const context = await createSyncedContext(buildWorkout());
     context.healthSource.addWorkouts([buildWorkout({ endAt: getLocalInstant(-1, 10.5) })]);

@@ -2,7 +2,7 @@
 import { MS_PER_SEC, SEC_PER_HOUR } from '../../constants/time';
 import { listDueHealthWorkouts } from '../../database/healthWorkoutRepository';
 import { getProfile } from '../../database/profileRepository';
-import { addDaysToDate, toLocalDate } from '../../utils/dates';
+import { addDaysToDate, findEarliestDate, toLocalDate } from '../../utils/dates';
 import { getUserMessage, UserFacingError } from '../../utils/UserFacingError';
 import { updateDerivedData } from '../derived/updateDerivedData';
 import { storeSampleChanges } from './storeSampleChanges';
@@ -43,7 +43,9 @@ function createGuardedRunner(database, runId) {
 
 /** Reads pages until none remains. Each commits with its cursor, so a failure keeps the progress so far. */
 async function syncChanges({ healthSource, clock, runTransaction }, { cursor, lastSyncAt }) {
-  const sinceDate = addDaysToDate(toLocalDate(lastSyncAt ?? clock.getNow()), -HISTORY_DAY_COUNT);
+  // lastSyncAt is in the future after the clock has been set back.
+  const lastSyncDate = findEarliestDate(lastSyncAt && toLocalDate(lastSyncAt), toLocalDate(clock.getNow()));
+  const sinceDate = addDaysToDate(lastSyncDate, -HISTORY_DAY_COUNT);
   const sampleKeys = new Set();
   let page = { cursor, hasMore: true };
   while (page.hasMore) {

@@ -36,6 +36,30 @@ describe('samples', () => {
     expect(await listSampleKeys(context)).toEqual(['a']);
   });
 
+  test('an edit of a stored sample that is older than 90 days replaces it', async () => {
+    const context = await createSyncedContext([buildPointSample('a', 0, 'weight', 70)]);
+    context.clock.setNow(getLocalInstant(100, 9));
+    await syncHealthData(context);
+    // Health Connect reports the edits of records of any age.
+    jest.spyOn(context.healthSource, 'readSince').mockResolvedValueOnce({
+      samples: [buildPointSample('a', 0, 'weight', 71)],
+      workouts: [],
+      deletedRecordIds: ['a'],
+    });
+    await syncHealthData(context);
+    expect(await readTable(context, 'HealthSample')).toMatchObject([{ key: 'a', value: 71 }]);
+  });
+
+  test('a sync after the clock was a year ahead stores the new samples', async () => {
+    const context = await createSyncContext();
+    context.clock.setNow(getLocalInstant(365, 9));
+    await syncHealthData(context);
+    context.clock.setNow(getLocalInstant(0, 9));
+    context.healthSource.addSamples([EIGHT_HOUR_NIGHT]);
+    await syncHealthData(context);
+    expect(await listSampleKeys(context)).toEqual(['s1']);
+  });
+
   test('syncing twice changes nothing', async () => {
     const context = await createTestContext();
     context.healthSource.setState('granted');
