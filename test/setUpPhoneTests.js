@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -7,6 +8,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 setUpTests();
+// The first render of a test file loads the whole app, which exceeds the default of 1 s on a slow machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // A console warning or error fails the test that caused it.
 let consoleMessages;

@@ -155,8 +155,8 @@ export async function syncHealthData(context) {
   const { database } = context;
   if (pendingSyncs.has(database)) {
     const result = await pendingSyncs.get(database);
-    // The shared sync can belong to data that has been replaced since.
-    return result.status === 'skipped' ? syncHealthData(context) : result;
+    // The shared sync can predate a grant of permission, or belong to data that has been replaced since.
+    return result.status === 'synced' ? result : syncHealthData(context);
   }
   const sync = runSync(context).finally(() => pendingSyncs.delete(database));
   pendingSyncs.set(database, sync);

@@ -228,6 +228,13 @@ describe('failure', () => {
   });
 });
 
+test('a call that overlaps a sync from before the grant still reads', async () => {
+  const context = await createSyncContext({ samples: [EIGHT_HOUR_NIGHT] });
+  jest.spyOn(context.healthSource, 'getPermissionStatus').mockResolvedValueOnce('denied');
+  const results = await Promise.all([syncHealthData(context), syncHealthData(context)]);
+  expect(results.map(({ status }) => status)).toEqual(['unavailable', 'synced']);
+});
+
 test('overlapping calls share one read', async () => {
   const context = await createSyncContext({ samples: [EIGHT_HOUR_NIGHT] });
   const readSince = jest.spyOn(context.healthSource, 'readSince');
