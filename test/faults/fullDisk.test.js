@@ -8,6 +8,15 @@ import { inspectDatabase, inspectNextLaunch, listRecordedActivities } from './in
 import { interceptStatements } from './interceptStatements';
 import { ATOMIC_OPERATIONS, BATCH_OPERATIONS, REPLACING_OPERATIONS } from './writeOperations';
 
+// The statements take these modes in turn. SQLite rolls back the statement or its whole transaction,
+// and the disk has space again at once or fails every later commit too.
+const FAILURE_MODES = [
+  { rollsBack: false, staysFull: false },
+  { rollsBack: true, staysFull: false },
+  { rollsBack: false, staysFull: true },
+  { rollsBack: true, staysFull: true },
+];
+
 const { copyAthleteDatabase } = setUpDatabaseFiles();
 
 /**
@@ -19,10 +28,12 @@ async function openFailingContext() {
   let run = null;
 
   async function failStatement(sql, connection) {
-    if (!run || run.statements.push(sql) - 1 !== run.failureIndex) return;
-    // On a full disk, SQLite rolls back either the statement or the whole transaction.
-    const rollsBack = run.failureIndex % 2 === 0 && (await connection.isInTransactionAsync());
-    if (rollsBack) await connection.execAsync('ROLLBACK');
+    if (!run) return;
+    const statementIndex = run.statements.push(sql) - 1;
+    const { rollsBack, staysFull } = FAILURE_MODES[run.failureIndex % FAILURE_MODES.length];
+    const isLaterCommit = statementIndex > run.failureIndex && sql === 'COMMIT';
+    if (statementIndex !== run.failureIndex && !(staysFull && isLaterCommit)) return;
+    if (rollsBack && (await connection.isInTransactionAsync())) await connection.execAsync('ROLLBACK');
     throw new Error('database or disk is full');
   }
 
