@@ -9,10 +9,10 @@ import { buildActivity } from '../builders';
 import { readTable } from '../createTestContext';
 import { buildShortWorkout, createLaunchAdapters, IDS, setUpDatabaseFiles } from './athleteDatabase';
 import { recomputeDerivedTables } from './inspectDatabase';
+import { RUN_FACTOR, SEED } from './seed';
 import { ATOMIC_OPERATIONS } from './writeOperations';
 
-const SEED = Number(process.env.FAULT_SEED ?? 20270112);
-const RUN_COUNT = Number(process.env.FAULT_RUNS ?? 10);
+const RUN_COUNT = 10 * RUN_FACTOR;
 const FILES = {
   '5.fit': buildRideFile(5, { durationSec: 60 }),
   '6.fit': buildRideFile(6, { durationSec: 60 }),

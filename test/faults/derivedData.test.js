@@ -3,11 +3,12 @@
 import * as fc from 'fast-check';
 import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { createTestContext, readTable } from '../createTestContext';
+import { buildSleepSample, createSyncContext } from '../health/syncFixtures';
 import { anyAction, runAction } from './athleteActions';
 import { recomputeDerivedTables, roundFloats } from './inspectDatabase';
+import { RUN_FACTOR, SEED } from './seed';
 
-const SEED = Number(process.env.FAULT_SEED ?? 20270112);
-const RUN_COUNT = Number(process.env.FAULT_RUNS ?? 3);
+const RUN_COUNT = 3 * RUN_FACTOR;
 const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 24 * MS_PER_HOUR;
 
@@ -63,7 +64,7 @@ async function expectConsistentData(context, timeZone) {
 }
 
 /** Asserts that the derived data is consistent after every step of any sequence of `anySteps`. */
-function assertConsistentSequences(date, anySteps, numRuns) {
+function assertConsistentSequences(date, anySteps) {
   const property = fc.asyncProperty(anySteps, async (steps) => {
     setTimeZone(steps[0].timeZone);
     const context = await createTestContext({ now: date });
@@ -78,7 +79,7 @@ function assertConsistentSequences(date, anySteps, numRuns) {
     }
     await context.database.close();
   });
-  return fc.assert(property, { seed: SEED + Date.parse(date), numRuns });
+  return fc.assert(property, { seed: SEED + Date.parse(date), numRuns: RUN_COUNT });
 }
 
 describe.each(TIME_ZONES)('in $name from $date', ({ name, date, offsetsMin }) => {
@@ -90,17 +91,30 @@ describe.each(TIME_ZONES)('in $name from $date', ({ name, date, offsetsMin }) =>
 
   test('any sequence of actions gives the derived data of a computation from scratch', () => {
     const anySteps = createStepsArbitrary(fc.constant(name), fc.constantFrom(0, 0, 0.5, 5, 24, 60));
-    return assertConsistentSequences(date, anySteps, RUN_COUNT);
+    return assertConsistentSequences(date, anySteps);
   });
 });
 
 test('the derived data stays consistent when the time zone changes between actions', () => {
   const anyTimeZone = fc.constantFrom(...TIME_ZONES.map(({ name }) => name));
   const anySteps = createStepsArbitrary(anyTimeZone, fc.constantFrom(0, 0.5, 5, 24));
-  return assertConsistentSequences('2026-10-22', anySteps, RUN_COUNT);
+  return assertConsistentSequences('2026-10-22', anySteps);
 });
 
 test('the derived data stays consistent when the clock is set back', () => {
   const anySteps = createStepsArbitrary(fc.constant('Europe/London'), fc.constantFrom(0, 5, 48, -5, -120));
-  return assertConsistentSequences('2026-10-22', anySteps, RUN_COUNT);
+  return assertConsistentSequences('2026-10-22', anySteps);
+});
+
+test('a late sample that extends a night past midnight moves the whole night to the wake date', async () => {
+  setTimeZone('Europe/London');
+  const context = await createSyncContext({ samples: [buildSleepSample('evening', -4, 20, 23)] });
+  context.clock.setNow('2027-01-12T09:00:00Z');
+  await syncHealthData(context);
+  context.healthSource.addSamples([buildSleepSample('morning', -3, 1, 6)]);
+  await syncHealthData(context);
+  expect(await readTable(context, 'WellnessDay')).toMatchObject([
+    { date: '2027-01-09', sleepMin: 480 },
+    { date: '2027-01-12', sleepMin: null },
+  ]);
 });

@@ -4,9 +4,9 @@ import path from 'node:path';
 import { setUpDatabaseFiles } from './athleteDatabase';
 import { inspectNextLaunch } from './inspectDatabase';
 import { runLaunch } from './runLaunch';
+import { RUN_FACTOR, SEED } from './seed';
 
-const SEED = Number(process.env.FAULT_SEED ?? 20270112);
-const RUN_COUNT = Number(process.env.FAULT_RUNS ?? 2);
+const RUN_COUNT = 2 * RUN_FACTOR;
 const SCRIPT_PATH = path.join(__dirname, 'killAtStatement.js');
 
 const { createEmptyPath, copyAthleteDatabase } = setUpDatabaseFiles();
