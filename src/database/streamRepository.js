@@ -12,8 +12,10 @@ export function insertStream(transaction, activityId, stream) {
     distanceM && distanceM[index],
   ]);
   const values = COLUMNS.map((_, columnIndex) => `value ->> ${columnIndex}`);
+  // OFFSET stops SQLite from flattening the subquery, which would serialise each row once per column.
   return transaction.runAsync(
-    `INSERT INTO StreamPoint (activityId, ${COLUMNS}) SELECT ?, ${values} FROM json_each(?)`,
+    `INSERT INTO StreamPoint (activityId, ${COLUMNS})
+     SELECT ?, ${values} FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)`,
     [activityId, JSON.stringify(rows)],
   );
 }

@@ -18,6 +18,7 @@ const COLUMNS = {
   altM: { minimum: -499, maximum: 9000, precision: 10 },
   distanceM: { minimum: 0, maximum: MAX_DISTANCE_M, precision: 1, isCumulative: true },
 };
+const FIELDS = Object.keys(COLUMNS);
 
 function listTimerSeconds(timerIntervals) {
   const tSec = [];
@@ -29,41 +30,75 @@ function listTimerSeconds(timerIntervals) {
   return tSec;
 }
 
-/** Returns the seconds and values of `field`. Of two readings in one second, the later one is kept. */
-function collectReadings(records, field) {
-  const seconds = [];
-  const values = [];
-  let lastIndex = -1;
-  for (let index = 0; index < records.length; index += 1) {
-    const record = records[index];
-    if (typeof record[field] !== 'number') continue;
-    if (lastIndex < 0 || seconds[lastIndex] !== record.tSec) lastIndex += 1;
-    else if (Number.isNaN(record[field])) continue;
-    seconds[lastIndex] = record.tSec;
-    values[lastIndex] = record[field];
+/** Of two readings in one second the later one is kept, unless it is NaN. */
+function mergeRecords(earlierRecord, laterRecord) {
+  const record = { ...earlierRecord };
+  for (const field of FIELDS) {
+    const reading = laterRecord[field];
+    if (typeof reading !== 'number') continue;
+    if (typeof record[field] !== 'number' || !Number.isNaN(reading)) record[field] = reading;
   }
-  return { seconds, values };
+  return record;
+}
+
+/** Returns `{ records, seconds }`: one record for each recorded second, in time order, and its `tSec`. */
+function indexRecordsBySecond(unsortedRecords) {
+  const sortedRecords = sortRecords(unsortedRecords);
+  const records = [];
+  const seconds = [];
+  let lastIndex = -1;
+  for (let index = 0; index < sortedRecords.length; index += 1) {
+    const record = sortedRecords[index];
+    if (lastIndex >= 0 && seconds[lastIndex] === record.tSec) {
+      records[lastIndex] = mergeRecords(records[lastIndex], record);
+    } else {
+      lastIndex += 1;
+      records[lastIndex] = record;
+      seconds[lastIndex] = record.tSec;
+    }
+  }
+  return { records, seconds };
+}
+
+/** Returns the value at `second` between the reading at `readingIndex` and the next within MAX_HOLD_SEC. */
+function interpolateReading({ records, seconds }, field, readingIndex, second) {
+  const reading = records[readingIndex][field];
+  const readingSec = seconds[readingIndex];
+  for (let index = readingIndex + 1; seconds[index] - readingSec <= MAX_HOLD_SEC; index += 1) {
+    const nextReading = records[index][field];
+    if (typeof nextReading !== 'number') continue;
+    return reading + ((nextReading - reading) * (second - readingSec)) / (seconds[index] - readingSec);
+  }
+  return reading;
 }
 
 /** Holds each reading for up to MAX_HOLD_SEC. A cumulative column is interpolated instead. */
-function resampleColumn(records, tSec, field) {
+function resampleColumn(timeline, tSec, field) {
   const { minimum, maximum, precision, isCumulative } = COLUMNS[field];
-  const { seconds, values } = collectReadings(records, field);
-  if (!values.some((value) => value !== 0)) return null;
-  seconds.push(Infinity);
+  const { records, seconds } = timeline;
+  if (!records.some((record) => record[field])) return null;
 
-  const column = [];
+  const sampleCount = tSec.length;
+  const column = new Array(sampleCount).fill(null);
+  let reading = NaN;
   let readingIndex = -1;
-  for (let index = 0; index < tSec.length; index += 1) {
+  let readingSec = -Infinity;
+  let recordIndex = 0;
+  for (let index = 0; index < sampleCount; index += 1) {
     const second = tSec[index];
-    while (seconds[readingIndex + 1] <= second) readingIndex += 1;
-    const ageSec = readingIndex < 0 ? Infinity : second - seconds[readingIndex];
-    let value = ageSec < MAX_HOLD_SEC ? values[readingIndex] : NaN;
-    if (isCumulative && ageSec > 0 && ageSec < MAX_HOLD_SEC) {
-      const gapSec = seconds[readingIndex + 1] - seconds[readingIndex];
-      if (gapSec <= MAX_HOLD_SEC) value += ((values[readingIndex + 1] - value) * ageSec) / gapSec;
+    for (; seconds[recordIndex] <= second; recordIndex += 1) {
+      const candidate = records[recordIndex][field];
+      if (typeof candidate !== 'number') continue;
+      reading = candidate;
+      readingIndex = recordIndex;
+      readingSec = seconds[recordIndex];
     }
-    column[index] = value >= minimum && value <= maximum ? Math.round(value * precision) / precision : null;
+    let value = reading;
+    if (second > readingSec) {
+      if (second - readingSec >= MAX_HOLD_SEC) continue;
+      if (isCumulative) value = interpolateReading(timeline, field, readingIndex, second);
+    }
+    if (value >= minimum && value <= maximum) column[index] = Math.round(value * precision) / precision;
   }
   return discardEmptyColumn(column);
 }
@@ -96,8 +131,12 @@ function differentiateDistance(distanceM) {
 
 /** Returns `records` in time order, without a copy when they already are. */
 export function sortRecords(records) {
-  const isSorted = records.every((record, index) => index === 0 || records[index - 1].tSec <= record.tSec);
-  return isSorted ? records : [...records].sort((first, second) => first.tSec - second.tSec);
+  for (let index = 1; index < records.length; index += 1) {
+    if (records[index].tSec < records[index - 1].tSec) {
+      return [...records].sort((first, second) => first.tSec - second.tSec);
+    }
+  }
+  return records;
 }
 
 /**
@@ -111,12 +150,11 @@ export function sortRecords(records) {
  */
 export function buildStream({ records, timerIntervals }) {
   const tSec = listTimerSeconds(timerIntervals);
-  const sortedRecords = sortRecords(records);
-  const fields = Object.keys(COLUMNS);
+  const timeline = indexRecordsBySecond(records);
   const stream = { tSec };
-  for (const field of fields) stream[field] = resampleColumn(sortedRecords, tSec, field);
+  for (const field of FIELDS) stream[field] = resampleColumn(timeline, tSec, field);
 
   if (stream.speedMps && !stream.distanceM) stream.distanceM = integrateSpeed(stream.speedMps);
   if (stream.distanceM && !stream.speedMps) stream.speedMps = differentiateDistance(stream.distanceM);
-  return fields.some((field) => stream[field] !== null) ? stream : null;
+  return FIELDS.some((field) => stream[field] !== null) ? stream : null;
 }

@@ -73,6 +73,14 @@ test('an archive is abandoned once it has expanded far beyond its size', async (
   expect(outcomes.at(-1)).toEqual(['file', 'Archive unpacks to far more data than an export holds']);
 });
 
+test('a large bomb is abandoned at its second entry, whatever precedes it', async () => {
+  const photo = { path: 'photo.jpg', bytes: Buffer.alloc(10 * MB), isStored: true };
+  const bomb = { path: 'bomb.fit', bytes: padRide(45 * MB) };
+  const outcomes = await importFile(buildZipFile([photo, bomb, bomb, bomb]));
+  expect(outcomes.map(([fileName]) => fileName)).toEqual(['bomb.fit', 'file']);
+  expect(outcomes[1][1]).toBe('Archive unpacks to far more data than an export holds');
+});
+
 test('a nested archive that declares 4 GB is refused before it is written', async () => {
   const createTemporaryFile = jest.spyOn(context.fileAccess, 'createTemporaryFile');
   const archive = buildZipFile([{ path: 'bomb.zip', bytes: nestArchive(0), overrides: { size: 4000 * MB } }]);

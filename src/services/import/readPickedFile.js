@@ -51,6 +51,7 @@ async function readFitBytes(scope, source, leadingBytes) {
     isGzip ? meterChunks(scope, decompressChunks(source.readChunks(), Gunzip)) : source.readChunks();
   if (!isFitFile(isGzip ? await readLeadingBytes(readContent(), SIGNATURE_BYTES) : leadingBytes)) return null;
   if (source.size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
+  scope.budget.assertBytesAvailable(source.size);
   return readAllBytes(readContent());
 }
 
@@ -120,6 +121,7 @@ async function* readArchive(scope, reader, archiveShare, depth) {
   scope.onArchiveOpen(entries.length);
   const totalCost = entries.reduce((total, entry) => total + estimateEntryCost(entry), 0);
   for (const entry of entries) {
+    budget.startEntry(entry.compressedSize);
     const source = {
       path: entry.path,
       size: entry.size,
