@@ -11,17 +11,21 @@ setUpTests();
 // The first render of a test file loads the whole app, which exceeds the default of 1 s on a slow machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// A console warning or error fails the test that caused it.
 let consoleMessages;
 
 beforeEach(() => {
+  // The whole app runs on real timers and a real database, so its updates arrive outside act, as they do
+  // on a phone. Tests wait for them with findBy queries.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   consoleMessages = [];
   for (const method of ['warn', 'error']) {
     jest.spyOn(console, method).mockImplementation((...values) => consoleMessages.push(format(...values)));
   }
 });
 
+// A console warning or error fails the test that caused it.
 afterEach(() => {
-  if (consoleMessages.length > 0)
+  if (consoleMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);
+  }
 });

@@ -4,7 +4,7 @@ import { renderApp, renderOnboardedApp } from '../../test/renderApp';
 
 test.each(['Activities', 'Trends', 'Settings'])('the %s tab opens its screen', async (name) => {
   await renderOnboardedApp();
-  await userEvent.press(screen.getByLabelText(name));
+  await userEvent.press(screen.getAllByLabelText(name).at(-1));
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 

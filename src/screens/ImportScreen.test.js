@@ -7,7 +7,6 @@ import { pressButton } from '../../test/formActions';
 import { renderOnboardedApp } from '../../test/renderApp';
 
 const TWO_RIDES = { 'a.fit': buildRideFile(5), 'b.fit': buildRideFile(6) };
-const WAIT = { timeout: 20_000 };
 let context;
 
 beforeEach(async () => {
@@ -23,7 +22,7 @@ async function pickFiles(bytesByName) {
 
 async function importFiles(bytesByName) {
   await pickFiles(bytesByName);
-  await screen.findByRole('button', { name: 'Done' }, WAIT);
+  await screen.findByRole('button', { name: 'Done' });
 }
 
 /** Starts importing TWO_RIDES and holds the first before its parse. Resolves the function that releases it. */
@@ -37,7 +36,7 @@ async function startHeldImport() {
       }),
   );
   await pickFiles(TWO_RIDES);
-  await waitFor(() => expect(context.hash.computeSha256).toHaveBeenCalled(), WAIT);
+  await waitFor(() => expect(context.hash.computeSha256).toHaveBeenCalled());
   return releaseHash;
 }
 
@@ -63,7 +62,7 @@ test('a file that replaces a poorer recording is a duplicate that says which was
 
 test('one picked file with one activity opens its detail', async () => {
   await pickFiles({ 'ride.fit': buildRideFile(5) });
-  expect(await screen.findByRole('heading', { name: 'Morning ride' }, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Morning ride' })).toBeOnTheScreen();
 });
 
 test('an export says how many GPX or TCX activities were left out', async () => {
@@ -77,14 +76,14 @@ test('a running import shows the current and the waiting file', async () => {
   expect(screen.getByLabelText('a.fit, Reading…')).toBeOnTheScreen();
   expect(screen.getByLabelText('b.fit, Waiting')).toBeOnTheScreen();
   releaseHash();
-  await screen.findByText('Import finished', {}, WAIT);
+  await screen.findByText('Import finished', {});
 });
 
 test('Stop ends the import after the current file', async () => {
   const releaseHash = await startHeldImport();
   await pressButton('Stop');
   releaseHash();
-  expect(await screen.findByText('Import stopped', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText('Import stopped', {})).toBeOnTheScreen();
   expect(screen.getByLabelText('Imported: 1')).toBeOnTheScreen();
 });
 
@@ -93,7 +92,7 @@ test('Back during an import asks, then stops it and leaves', async () => {
   await pressButton('Back');
   await pressButton('Stop and leave');
   releaseHash();
-  expect(await screen.findByText('Morning ride', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText('Morning ride', {})).toBeOnTheScreen();
   expect(await readTable(context, 'Activity')).toHaveLength(1);
 });
 
@@ -101,9 +100,9 @@ test('a file opened during an import joins it', async () => {
   const releaseHash = await startHeldImport();
   const [{ uri }] = writePickedFiles(context, { 'opened.fit': buildRideFile(7) });
   await act(async () => context.incomingUrls.openUrl(pathToFileURL(uri).href));
-  await screen.findByText('Importing 1 of 3', {}, WAIT);
+  await screen.findByText('Importing 1 of 3', {});
   releaseHash();
-  expect(await screen.findByLabelText('Imported: 3', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Imported: 3', {})).toBeOnTheScreen();
 });
 
 test('a database failure is reported as a storage problem', async () => {
@@ -133,7 +132,7 @@ describe('when the rides record an FTP of 220 W', () => {
   test('accepting the offer adds the selected thresholds', async () => {
     await userEvent.press(screen.getByRole('checkbox', { name: /The FTP you entered/ }));
     await pressButton('Add 1 threshold');
-    await screen.findByText('1 threshold added', {}, WAIT);
+    await screen.findByText('1 threshold added', {});
     expect(await readFtpValues()).toEqual([250, 220]);
   });
 });
