@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createDeviceAdapters } from '../src/adapters/createDeviceAdapters';
 import { createDatabaseFile } from '../src/adapters/databaseFile';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { createControllableDatabaseFile } from './createControllableDatabaseFile';
 import { createSettableClock } from './createSettableClock';
 import { createFakeHealthSource } from './health/createFakeHealthSource';
 
@@ -20,7 +21,9 @@ const DEFAULT_SETTINGS = {
 export async function createDevEnvironment() {
   const deviceAdapters = createDeviceAdapters();
   const { flagStorage } = deviceAdapters;
-  const databaseFile = createDatabaseFile(SQLite, FileSystem);
+  const { databaseFile, setState: setDatabaseState } = createControllableDatabaseFile(
+    createDatabaseFile(SQLite, FileSystem),
+  );
   const clock = createSettableClock();
   const fakeHealthSource = createFakeHealthSource({ clock });
   let settings = DEFAULT_SETTINGS;
@@ -42,6 +45,7 @@ export async function createDevEnvironment() {
   return {
     getSettings: () => settings,
     changeSettings,
+    setDatabaseState,
     adapters: {
       ...deviceAdapters,
       databaseFile,

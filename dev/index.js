@@ -6,7 +6,10 @@ import { createDevEnvironment } from './createDevEnvironment';
 
 async function loadDevApp() {
   // In a browser, Skia's modules can be evaluated only after CanvasKit has loaded.
-  if (Platform.OS === 'web') await (await import('./browser/loadCanvasKit')).loadCanvasKit();
+  if (Platform.OS === 'web') {
+    await (await import('./browser/loadCanvasKit')).loadCanvasKit();
+    globalThis.setFontScale = require('./browser/browserFontScale').setBrowserFontScale;
+  }
   const { DevApp } = require('./DevApp');
   return <DevApp environment={await createDevEnvironment()} />;
 }

@@ -40,7 +40,15 @@ export function createDevActions({ environment, context, queryClient }) {
     },
   };
 
+  /** Sets the database to 'slow', 'failing' or 'normal', and loads the queries `resetQueryNames` from scratch. */
+  function setDatabaseState({ state, resetQueryNames = [] }) {
+    environment.setDatabaseState(state);
+    queryClient.resetQueries({ predicate: ({ queryKey }) => resetQueryNames.includes(queryKey[0]) });
+  }
+
   return async function runAction(name, argument) {
+    // A refresh would never finish on a slow database.
+    if (name === 'setDatabaseState') return setDatabaseState(argument);
     await actions[name](argument);
     await queryClient.invalidateQueries();
   };

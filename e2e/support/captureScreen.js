@@ -1,6 +1,9 @@
+import { setTextScale } from './textScale';
+
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const SETTLE_MS = 350;
 const MAX_FULL_HEIGHT = 3200;
+const LARGE_FONT_SCALE = 2;
 const PHONES = [
   { name: 'small', width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   { name: 'large', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -20,9 +23,23 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
 }
 
+async function saveLargeTextScreenshot(page, fileName) {
+  const { width, height } = page.viewportSize();
+  await setTextScale(page, LARGE_FONT_SCALE);
+  const fullHeight = Math.min(height + (await measureScrollOverflow(page)), MAX_FULL_HEIGHT);
+  await page.setViewportSize({ width, height: fullHeight });
+  await page.waitForTimeout(SETTLE_MS);
+  // The taller window renders more rows of a list.
+  await setTextScale(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, fileName);
+  await setTextScale(page, 1);
+  await page.setViewportSize({ width, height });
+}
+
 /**
  * Saves the current screen as `name`, in both themes on a small and a large phone. A screen that scrolls
- * is also saved at its full length: dark on the large phone and light on the small one.
+ * is also saved at its full length: dark on the large phone and light on the small one. The last image
+ * shows 200% text on the large phone.
  */
 export async function captureScreen(page, name) {
   const session = await page.context().newCDPSession(page);
@@ -41,4 +58,5 @@ export async function captureScreen(page, name) {
       await page.setViewportSize({ width, height });
     }
   }
+  await saveLargeTextScreenshot(page, `${name}-large-text`);
 }

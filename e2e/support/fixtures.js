@@ -37,6 +37,10 @@ function createAppDriver(page) {
     /** Stores buildActivity(overrides) for each argument. */
     addActivities: (...overridesList) => runAction('addActivities', overridesList.map(buildActivity)),
 
+    /** `state` is 'slow', 'failing' or 'normal'. The queries `resetQueryNames` load again from scratch. */
+    setDatabaseState: (state, ...resetQueryNames) =>
+      runAction('setDatabaseState', { state, resetQueryNames }),
+
     openTab: (name) => page.getByRole('tab', { name }).tap(),
     tapButton: (name) => page.getByRole('button', { name, exact: typeof name === 'string' }).tap(),
 
