@@ -27,6 +27,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'browser', testDir: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screens.js', timeout: 600_000 },
+    { name: 'bench', testDir: 'bench/browser', testMatch: '*.bench.js', timeout: 900_000 },
   ],
   webServer: {
     command: `npm run -s build:web && sirv dev/build --host 127.0.0.1 --port ${port} --quiet`,

@@ -1,7 +1,7 @@
 import { buildTestStream } from '../test/builders';
 import { buildPointSample, buildSleepSample, getLocalInstant } from '../test/health/syncFixtures';
 import { expect, test } from './support/fixtures';
-import { getChart, planRace, selectOption } from './support/trends';
+import { dragFinger, getChart, planRace, selectOption } from './support/trends';
 
 // Today is Tuesday 12 January 2027, so the default range of 3 months starts on Wednesday 14 October.
 const RANGE_START_OFFSET = -90;
@@ -13,21 +13,6 @@ async function openTrends(app, ...activities) {
   await app.openOnboarded();
   await app.addActivities(...activities);
   await app.openTab('Trends');
-}
-
-/** Drags a finger by `[deltaX, deltaY]` from the centre of `locator`. */
-async function dragFinger(page, locator, [deltaX, deltaY]) {
-  await locator.tap({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, fraction) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{ x: x + width / 2 + deltaX * fraction, y: y + height / 2 + deltaY * fraction }],
-    });
-  await sendTouch('touchStart', 0);
-  for (let step = 1; step <= 10; step++) await sendTouch('touchMove', step / 10);
-  await sendTouch('touchEnd', 1);
 }
 
 test('Trends offers to add activities when there are none', async ({ app }) => {

@@ -6,6 +6,7 @@ import { Button } from '../../src/components/Button';
 import { Chip } from '../../src/components/Chip';
 import { Field } from '../../src/components/form/Field';
 import { SheetIntro } from '../../src/components/overlay/SheetIntro';
+import { useOverlay } from '../../src/hooks/useOverlay';
 import { SPACING } from '../../src/theme/layout';
 import { toLocalDate } from '../../src/utils/dates';
 import { formatDate, formatTime } from '../../src/utils/formatDates';
@@ -14,20 +15,28 @@ const HEALTH_STATES = ['granted', 'denied', 'empty', 'slow', 'failing'];
 const CLOCK_STEPS = { '−1 day': -1, '+1 day': 1, '+1 week': 7 };
 
 export function DevMenuSheet({ environment, runAction, onClose }) {
-  const { mutate, isPending, variables, error } = useMutation({
+  const { showToast } = useOverlay();
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: ([name, argument]) => runAction(name, argument),
+    // The sample athlete keeps loading after this sheet has closed.
+    onError: ({ message }) => showToast(message, 'error'),
   });
   const { healthState, includesWorkouts } = environment.getSettings();
   const now = environment.adapters.clock.getNow();
   const isLoadingSample = isPending && variables[0] === 'loadSampleAthlete';
 
+  function showRecentDays() {
+    onClose();
+    showToast('Six weeks loaded. The rest of the year follows shortly.');
+  }
+
   return (
     <>
       <SheetIntro title="Developer menu" message="This menu and its stand-ins are not part of a release." />
       <Button
-        label={isLoadingSample ? 'Generating a year of training…' : 'Load sample athlete'}
+        label={isLoadingSample ? 'Generating training…' : 'Load sample athlete'}
         isBusy={isLoadingSample}
-        onPress={() => mutate(['loadSampleAthlete'], { onSuccess: () => onClose() })}
+        onPress={() => mutate(['loadSampleAthlete', { onFirstShown: showRecentDays }])}
       />
       <Field label="Health store">
         <View style={styles.chips}>
@@ -60,7 +69,6 @@ export function DevMenuSheet({ environment, runAction, onClose }) {
           <Button variant="secondary" label="Real time" onPress={() => mutate(['setNow', Date.now()])} />
         </View>
       </Field>
-      {error && <AppText color="statusError">{error.message}</AppText>}
       <Button label="Close" variant="link" onPress={() => onClose()} />
     </>
   );

@@ -5,7 +5,7 @@ import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { createProfile } from '../../src/services/profile';
 import { loadSampleAthlete } from '../sample/loadSampleAthlete';
 
-/** The actions of the menu and of browser tests. Each takes one JSON argument and then refreshes the screens. */
+/** The actions of the menu and of browser tests. Each takes one argument and then refreshes the screens. */
 export function createDevActions({ environment, context, queryClient }) {
   const actions = {
     createProfile: (answers) => createProfile(context, answers),
@@ -15,10 +15,15 @@ export function createDevActions({ environment, context, queryClient }) {
         for (const activity of activities) await storeActivity(transaction, activity);
       }),
 
-    async loadSampleAthlete(options) {
-      await loadSampleAthlete(context, options);
-      await actions.setHealthState({ healthState: 'granted' });
-    },
+    loadSampleAthlete: ({ onFirstShown, ...options } = {}) =>
+      loadSampleAthlete(context, {
+        ...options,
+        async onRecentDaysLoaded() {
+          await actions.setHealthState({ healthState: 'granted' });
+          await queryClient.invalidateQueries();
+          onFirstShown?.();
+        },
+      }),
 
     /** Makes the profile unreadable: the screens fail now, and the database fails to open at the next launch. */
     damageDatabase: () =>

@@ -11,18 +11,24 @@ export function computeBarWidth(columnWidth) {
   return Math.min(columnWidth * BAR.widthRatio, BAR.maxWidth);
 }
 
+/** Skia takes much longer to parse a number with many digits. */
+function roundLength(length) {
+  return Math.round(length * 100) / 100;
+}
+
 function buildDotPath(x, y, radius) {
   const arc = `a${radius},${radius} 0 1 0`;
-  return `M${x - radius},${y}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`;
+  return `M${roundLength(x - radius)},${roundLength(y)}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`;
 }
 
 function buildRoundedRectPath(left, top, width, height) {
-  const radius = Math.min(BAR.radius, width / 4, height / 4);
+  const radius = roundLength(Math.min(BAR.radius, width / 4, height / 4));
   const arc = `a${radius},${radius} 0 0 1`;
-  const innerWidth = width - 2 * radius;
-  const innerHeight = height - 2 * radius;
+  const innerWidth = roundLength(width - 2 * radius);
+  const innerHeight = roundLength(height - 2 * radius);
   return (
-    `M${left + radius},${top}h${innerWidth}${arc} ${radius},${radius}v${innerHeight}` +
+    `M${roundLength(left + radius)},${roundLength(top)}` +
+    `h${innerWidth}${arc} ${radius},${radius}v${innerHeight}` +
     `${arc} ${-radius},${radius}h${-innerWidth}${arc} ${-radius},${-radius}` +
     `v${-innerHeight}${arc} ${radius},${-radius}Z`
   );
