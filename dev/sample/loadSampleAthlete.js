@@ -42,7 +42,10 @@ export async function loadSampleAthlete(context, { dayCount = 365, volume = 1, o
     for (let dateIndex = Math.max(startIndex, 0); dateIndex < endIndex; dateIndex += 1) {
       const progress = dateIndex / dayCount;
       const ftpW = START_FTP_W + (END_FTP_W - START_FTP_W) * progress;
-      const activity = generateActivity(dates[dateIndex], { ftpW, volume: volume * (0.75 + 0.25 * progress) });
+      const activity = generateActivity(dates[dateIndex], {
+        ftpW,
+        volume: volume * (0.75 + 0.25 * progress),
+      });
       if (activity) await storeActivity(transaction, activity);
     }
   }

@@ -1,5 +1,5 @@
 import { Canvas, DashPathEffect, LinearGradient, Path, Rect } from '@shopify/react-native-skia';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { applyOpacity } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -36,8 +36,8 @@ function Shape({ shape, color, panel }) {
   );
 }
 
-/** Draws the grid lines, bands and series of every panel on one canvas. */
-export function ChartCanvas({ layout }) {
+/** Draws the grid lines, bands and series of every panel on one canvas. Each render parses every path again. */
+export const ChartCanvas = memo(function ChartCanvas({ layout }) {
   // React context does not reach the children of a Canvas, so colours are resolved here.
   const { colors } = useTheme();
   const resolveColor = (color) => colors[color] ?? color;
@@ -66,4 +66,4 @@ export function ChartCanvas({ layout }) {
       ))}
     </Canvas>
   );
-}
+});

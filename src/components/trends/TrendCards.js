@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useRacePlan } from '../../hooks/useRace';
 import { BestEffortCards } from '../bestEfforts/BestEffortCards';
 import { RacePlanCard } from '../race/RacePlanCard';
@@ -12,21 +12,34 @@ import { ZoneTimeCard } from './ZoneTimeCard';
 // After a break, fitness is charted until it has faded below this.
 const MIN_CHARTED_CTL = 1;
 
-/** The cards that have data in the range. Memoised, so that the range selector responds before they render. */
+const LowerCards = memo(function LowerCards({ trends }) {
+  const { hasActivities, recovery, weeklyZoneSec, fromDate, toDate } = trends;
+  return (
+    <>
+      {hasActivities && <Vo2maxCard trends={trends} />}
+      {recovery !== null && <RecoveryTrendCard trends={trends} />}
+      {hasActivities && weeklyZoneSec.length > 0 && <ZoneTimeCard trends={trends} />}
+      {hasActivities && <RampRateCard trends={trends} />}
+      {hasActivities && <BestEffortCards fromDate={fromDate} toDate={toDate} />}
+    </>
+  );
+});
+
+/**
+ * The cards that have data in the range. Memoised, so that the range selector responds before they render.
+ * The cards below the first screenful render after the others.
+ */
 export const TrendCards = memo(function TrendCards({ trends }) {
   const { data: racePlan } = useRacePlan();
-  const { hasActivities, load, recovery, weeklyZoneSec, fromDate, toDate, today } = trends;
+  const deferredTrends = useDeferredValue(trends, null);
+  const { hasActivities, load, toDate, today } = trends;
   const hasFitness = hasActivities || load.ctl[0] >= MIN_CHARTED_CTL;
   return (
     <>
       {hasFitness && <FitnessCard trends={trends} racePlan={racePlan} />}
       {toDate === today && (hasFitness || Boolean(racePlan)) && <RacePlanCard />}
       {hasActivities && <WeeklyTssCard trends={trends} />}
-      {hasActivities && <Vo2maxCard trends={trends} />}
-      {recovery !== null && <RecoveryTrendCard trends={trends} />}
-      {hasActivities && weeklyZoneSec.length > 0 && <ZoneTimeCard trends={trends} />}
-      {hasActivities && <RampRateCard trends={trends} />}
-      {hasActivities && <BestEffortCards fromDate={fromDate} toDate={toDate} />}
+      {deferredTrends && <LowerCards trends={deferredTrends} />}
     </>
   );
 });
