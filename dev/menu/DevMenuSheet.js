@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { addDays } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Chip } from '../../src/components/Chip';
 import { Field } from '../../src/components/form/Field';

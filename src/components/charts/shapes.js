@@ -11,7 +11,7 @@ export function computeBarWidth(columnWidth) {
   return Math.min(columnWidth * BAR.widthRatio, BAR.maxWidth);
 }
 
-/** Skia takes much longer to parse a number with many digits. */
+/** Skia takes longer to parse a number with many digits. */
 function roundLength(length) {
   return Math.round(length * 100) / 100;
 }
