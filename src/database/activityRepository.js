@@ -37,6 +37,21 @@ export async function findFirstActivityDate(connection) {
   return row.date;
 }
 
+/** Returns the local date of the latest activity, or null when there is none. */
+export async function findLastActivityDate(connection) {
+  const row = await connection.getFirstAsync('SELECT max(localDate) AS date FROM Activity');
+  return row.date;
+}
+
+/** Returns `{ date, sport, vo2max }`, the highest estimate of each date and sport that has one. */
+export function listVo2maxEstimates(connection, fromDate, toDate) {
+  return connection.getAllAsync(
+    `SELECT localDate AS date, sport, max(vo2maxEst) AS vo2max FROM Activity
+     WHERE localDate BETWEEN ? AND ? AND vo2maxEst IS NOT NULL GROUP BY localDate, sport`,
+    [fromDate, toDate],
+  );
+}
+
 /** Returns `{ date, tss }` for each date from `fromDate` that has an activity. */
 export function sumTssByDate(connection, fromDate) {
   return connection.getAllAsync(

@@ -1,5 +1,5 @@
 import { useIsMutating } from '@tanstack/react-query';
-import { getHealthStatus, requestHealthPermission } from '../services/health/healthStatus';
+import { loadHealthStatus, requestHealthPermission } from '../services/health/healthStatus';
 import { syncHealthData } from '../services/health/syncHealthData';
 import { useServiceMutation, useServiceQuery } from './useServices';
 
@@ -7,7 +7,7 @@ const SYNC_MUTATION_KEY = ['healthSync'];
 
 /** The query's data is `{ storeName, permission, isUnavailable, lastSyncAt, lastError }`. */
 export function useHealthStatus() {
-  return useServiceQuery(['healthStatus'], getHealthStatus);
+  return useServiceQuery(['healthStatus'], loadHealthStatus);
 }
 
 /**

@@ -1,7 +1,7 @@
-import { loadRacePlan, saveRace } from '../services/race';
+import { loadRacePlan, saveRace } from '../services/race/race';
 import { useServiceMutation, useServiceQuery } from './useServices';
 
-/** The query's data is the result of getRacePlan. */
+/** The query's data is the result of readRacePlan. */
 export function useRacePlan() {
   return useServiceQuery(['racePlan'], loadRacePlan);
 }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { buildTestStream } from '../../test/fit/buildTestStream';
+import { resampleTestRecords } from '../../test/fit/resampleTestRecords';
 import { computeMean, sumValues } from '../utils/numbers';
 import { findBestEfforts, POWER_DURATIONS_SEC } from './bestEfforts';
 
@@ -16,7 +16,7 @@ function buildPausedStream(pauseSec) {
 }
 
 function buildRunStream(getDistanceM) {
-  return buildTestStream(900, (tSec) => ({ distanceM: getDistanceM(tSec) }));
+  return resampleTestRecords(900, (tSec) => ({ distanceM: getDistanceM(tSec) }));
 }
 
 function listWindows(values, windowLength) {
@@ -25,7 +25,7 @@ function listWindows(values, windowLength) {
 
 describe('findBestEfforts', () => {
   test('finds the best 5 min of power', () => {
-    const stream = buildTestStream(900, (tSec) => ({ powerW: tSec >= 400 && tSec < 550 ? 400 : 200 }));
+    const stream = resampleTestRecords(900, (tSec) => ({ powerW: tSec >= 400 && tSec < 550 ? 400 : 200 }));
     expect(findEffortValue(stream, 'power', 300)).toBe(300);
   });
 
@@ -38,14 +38,14 @@ describe('findBestEfforts', () => {
   });
 
   test('does not bridge 31 s of missing power', () => {
-    const stream = buildTestStream(400, (tSec) => ({ powerW: tSec >= 150 && tSec < 181 ? NaN : 250 }));
+    const stream = resampleTestRecords(400, (tSec) => ({ powerW: tSec >= 150 && tSec < 181 ? NaN : 250 }));
     expect(findEffortValue(stream, 'power', 300)).toBeUndefined();
   });
 
   test('returns the 12 min distance and the times that a run reaches', () => {
     expect(
       findBestEfforts(
-        buildTestStream(1250, () => ({ speedMps: 4 })),
+        resampleTestRecords(1250, () => ({ speedMps: 4 })),
         'run',
       ),
     ).toEqual([
@@ -107,7 +107,7 @@ describe('findBestEfforts', () => {
     const speedsArbitrary = fc.array(fc.integer({ min: 2, max: 9 }), { minLength: 720, maxLength: 800 });
     const property = fc.property(speedsArbitrary, (randomSpeeds) => {
       const speeds = [...randomSpeeds, randomSpeeds.at(-1)];
-      const stream = buildTestStream(speeds.length, (tSec) => ({ speedMps: speeds[tSec] }));
+      const stream = resampleTestRecords(speeds.length, (tSec) => ({ speedMps: speeds[tSec] }));
       const findMaxDistance = (windowSec) => Math.max(...listWindows(speeds, windowSec).map(sumValues));
       const bestTimeSec = findEffortValue(stream, 'time', 1000);
       expect(findEffortValue(stream, 'distance', 720)).toBe(findMaxDistance(720));

@@ -1,8 +1,8 @@
-import { buildTestStream } from '../../test/fit/buildTestStream';
+import { resampleTestRecords } from '../../test/fit/resampleTestRecords';
 import { computeDecoupling } from './decoupling';
 
 function buildHalves(firstRecord, secondRecord) {
-  return buildTestStream(3600, (tSec) => (tSec < 1800 ? firstRecord : secondRecord));
+  return resampleTestRecords(3600, (tSec) => (tSec < 1800 ? firstRecord : secondRecord));
 }
 
 describe('computeDecoupling', () => {
@@ -21,10 +21,10 @@ describe('computeDecoupling', () => {
   });
 
   test.each([
-    ['an effort under an hour', buildTestStream(3599, () => ({ powerW: 200, hr: 140 })), 'ride'],
+    ['an effort under an hour', resampleTestRecords(3599, () => ({ powerW: 200, hr: 140 })), 'ride'],
     [
       'intervals',
-      buildTestStream(3600, (tSec) => ({ powerW: tSec % 600 < 300 ? 300 : 100, hr: 140 })),
+      resampleTestRecords(3600, (tSec) => ({ powerW: tSec % 600 < 300 ? 300 : 100, hr: 140 })),
       'ride',
     ],
     [
@@ -32,9 +32,9 @@ describe('computeDecoupling', () => {
       buildHalves({ powerW: 200, hr: 140 }, { powerW: 170, hr: 130 }),
       'ride',
     ],
-    ['a ride without power', buildTestStream(3600, () => ({ speedMps: 8, hr: 140 })), 'ride'],
-    ['a ride without heart rate', buildTestStream(3600, () => ({ powerW: 200 })), 'ride'],
-    ['a swim', buildTestStream(3600, () => ({ speedMps: 1, hr: 140 })), 'swim'],
+    ['a ride without power', resampleTestRecords(3600, () => ({ speedMps: 8, hr: 140 })), 'ride'],
+    ['a ride without heart rate', resampleTestRecords(3600, () => ({ powerW: 200 })), 'ride'],
+    ['a swim', resampleTestRecords(3600, () => ({ speedMps: 1, hr: 140 })), 'swim'],
     ['no stream', null, 'ride'],
   ])('returns null for %s', (_, stream, sport) => {
     expect(computeDecoupling(stream, sport)).toBeNull();

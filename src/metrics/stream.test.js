@@ -1,4 +1,4 @@
-import { buildTestStream } from '../../test/fit/buildTestStream';
+import { resampleTestRecords } from '../../test/fit/resampleTestRecords';
 import { buildStream } from './stream';
 
 function resampleRecords(records, endSec) {
@@ -57,23 +57,27 @@ describe('buildStream', () => {
   });
 
   test('treats power above 2500 W as missing and 0 W as a sample', () => {
-    expect(buildTestStream(3, (tSec) => ({ powerW: [2500, 2501, 0][tSec] })).powerW).toEqual([2500, null, 0]);
+    expect(resampleTestRecords(3, (tSec) => ({ powerW: [2500, 2501, 0][tSec] })).powerW).toEqual([
+      2500,
+      null,
+      0,
+    ]);
   });
 
   test('treats a heart rate of 0 as missing', () => {
-    expect(buildTestStream(2, (tSec) => ({ hr: [120, 0][tSec] })).hr).toEqual([120, null]);
+    expect(resampleTestRecords(2, (tSec) => ({ hr: [120, 0][tSec] })).hr).toEqual([120, null]);
   });
 
   test('omits an all-zero column', () => {
-    expect(buildTestStream(5, () => ({ hr: 120, powerW: 0 })).powerW).toBeNull();
+    expect(resampleTestRecords(5, () => ({ hr: 120, powerW: 0 })).powerW).toBeNull();
   });
 
   test('returns null when no column has data', () => {
-    expect(buildTestStream(5, () => ({ powerW: 0, hr: null }))).toBeNull();
+    expect(resampleTestRecords(5, () => ({ powerW: 0, hr: null }))).toBeNull();
   });
 
   test('rounds each column to its precision', () => {
-    const stream = buildTestStream(1, () => ({
+    const stream = resampleTestRecords(1, () => ({
       hr: 120.6,
       powerW: 199.5,
       speedMps: 3.33333,
@@ -99,11 +103,11 @@ describe('buildStream', () => {
   });
 
   test('derives distance from speed', () => {
-    expect(buildTestStream(4, () => ({ speedMps: 4 })).distanceM).toEqual([0, 4, 8, 12]);
+    expect(resampleTestRecords(4, () => ({ speedMps: 4 })).distanceM).toEqual([0, 4, 8, 12]);
   });
 
   test('derives speed from distance', () => {
-    expect(buildTestStream(3, (tSec) => ({ distanceM: tSec * 3 })).speedMps).toEqual([null, 3, 3]);
+    expect(resampleTestRecords(3, (tSec) => ({ distanceM: tSec * 3 })).speedMps).toEqual([null, 3, 3]);
   });
 
   test('stops at 25 h of samples when a timer interval spans years', () => {

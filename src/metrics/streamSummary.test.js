@@ -1,9 +1,9 @@
-import { buildTestStream } from '../../test/fit/buildTestStream';
+import { resampleTestRecords } from '../../test/fit/resampleTestRecords';
 import { summarizeStream } from './streamSummary';
 
 function summarizeColumn(field, values) {
   return summarizeStream(
-    buildTestStream(values.length, (tSec) => ({ [field]: values[tSec] })),
+    resampleTestRecords(values.length, (tSec) => ({ [field]: values[tSec] })),
     'ride',
   );
 }

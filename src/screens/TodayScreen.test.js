@@ -10,7 +10,7 @@ import {
   READY_NIGHT,
   REST_NIGHT,
 } from '../../test/todayFixtures';
-import { saveRace } from '../services/race';
+import { saveRace } from '../services/race/race';
 
 const READY_SAMPLES = buildCalibratedSamples(READY_NIGHT);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addActivity } from '../../test/createTestContext';
 import { renderOnboardedApp } from '../../test/renderApp';
-import { saveRace } from '../services/race';
+import { saveRace } from '../services/race/race';
 
 async function openTrends(seedData) {
   const context = await renderOnboardedApp(seedData);

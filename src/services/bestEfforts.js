@@ -1,6 +1,6 @@
 // Compares best efforts within one sport. A "comparison" is the result of compareRecords.
 import { findActivity } from '../database/activityRepository';
-import { listEffortHistory } from '../database/effortHistoryRepository';
+import { listEffortHistory } from '../database/bestEffortRepository';
 import { getProfile } from '../database/profileRepository';
 import { listWeights } from '../database/wellnessRepository';
 import { compareRecords, markNewBests, RECENT_DAY_COUNT } from '../metrics/effortRecords';

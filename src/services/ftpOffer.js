@@ -1,5 +1,5 @@
 import { getAppState, setAppState } from '../database/appStateRepository';
-import { findBestRideEffort } from '../database/ftpEffortQueries';
+import { findBestRideEffort } from '../database/bestEffortRepository';
 import { listThresholds } from '../database/thresholdRepository';
 import { detectFtp, FTP_EFFORT_SEC, FTP_WINDOW_DAY_COUNT } from '../metrics/ftpDetection';
 import { findThresholdForDate } from '../metrics/thresholds';

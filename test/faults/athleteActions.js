@@ -7,7 +7,7 @@ import { refreshDerivedData } from '../../src/services/derived/updateDerivedData
 import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { importFitFile } from '../../src/services/import/importFitFile';
 import { updateProfile } from '../../src/services/profile';
-import { saveRace } from '../../src/services/race';
+import { saveRace } from '../../src/services/race/race';
 import { deleteThreshold, loadThresholds, saveThreshold } from '../../src/services/thresholds';
 import { saveCheckIn } from '../../src/services/today/checkIn';
 import { addDaysToDate, toLocalDate } from '../../src/utils/dates';

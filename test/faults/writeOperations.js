@@ -8,7 +8,7 @@ import { requestHealthPermission } from '../../src/services/health/healthStatus'
 import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { dismissInterruptionNotice } from '../../src/services/import/importJobs';
 import { createProfile, updateProfile } from '../../src/services/profile';
-import { saveRace } from '../../src/services/race';
+import { saveRace } from '../../src/services/race/race';
 import { applyFtpChanges, deleteThreshold, saveThreshold } from '../../src/services/thresholds';
 import { saveCheckIn } from '../../src/services/today/checkIn';
 import { setDayOff } from '../../src/services/today/workout';

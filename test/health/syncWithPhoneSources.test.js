@@ -1,7 +1,7 @@
 // Runs the sync service on the two real sources, over stand-ins for their native libraries.
 import { createHealthConnectSource } from '../../src/adapters/health/createHealthConnectSource';
 import { createHealthKitSource } from '../../src/adapters/health/createHealthKitSource';
-import { getHealthStatus } from '../../src/services/health/healthStatus';
+import { loadHealthStatus } from '../../src/services/health/healthStatus';
 import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { createTestContext, readTable } from '../createTestContext';
 import { buildHealthConnectRecord, createHealthConnectLibrary } from './createHealthConnectLibrary';
@@ -31,7 +31,7 @@ describe('HealthKit', () => {
   test('a revocation shows the banner and leaves sleep out of today', async () => {
     store.deniedTypes = [SLEEP];
     await syncHealthData(context);
-    expect(await getHealthStatus(context)).toMatchObject({ permission: 'requested', isUnavailable: true });
+    expect(await loadHealthStatus(context)).toMatchObject({ permission: 'requested', isUnavailable: true });
     expect((await findWellnessDay(context)).sleepMin).toBeNull();
   });
 
@@ -108,6 +108,6 @@ describe('Health Connect', () => {
   test('a phone without Health Connect shows the banner', async () => {
     store.sdkStatus = 2;
     expect((await syncHealthData(context)).status).toBe('unavailable');
-    expect(await getHealthStatus(context)).toMatchObject({ permission: 'unavailable', isUnavailable: true });
+    expect(await loadHealthStatus(context)).toMatchObject({ permission: 'unavailable', isUnavailable: true });
   });
 });

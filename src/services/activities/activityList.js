@@ -1,7 +1,7 @@
 // The list loads in two parts: an index of every activity, and the rows of one calendar month at a time.
 // Only the months that are on screen are read again after a write, however far the list is scrolled.
-import { listActivityWeeks } from '../../database/activityListRepository';
 import { findFirstActivityDate, listActivities } from '../../database/activityRepository';
+import { listActivityWeeks } from '../../database/weeklyTotalsRepository';
 import { getZoneTimes } from '../../database/zoneTimeRepository';
 import { maskIgnoredSensors } from '../../metrics/activityScore';
 import { selectZoneSeconds } from '../../metrics/zones';

@@ -9,7 +9,7 @@ import { addActivity, readAllTables, readTable } from '../../../test/createTestC
 import { setAppState } from '../../database/appStateRepository';
 import { deleteAllData } from '../deleteAllData';
 import { loadFlag } from '../flags';
-import { getHealthStatus } from '../health/healthStatus';
+import { loadHealthStatus } from '../health/healthStatus';
 import { syncHealthData } from '../health/syncHealthData';
 import { startApp } from '../startApp';
 import { restoreBackup } from './restoreBackup';
@@ -102,14 +102,14 @@ describe('the health sync', () => {
   test('shows the permission of the new phone', async () => {
     const restoredContext = await startApp(newPhone);
     await restoreBytes(restoredContext, backupBytes);
-    expect((await getHealthStatus(restoredContext)).permission).toBe('notRequested');
+    expect((await loadHealthStatus(restoredContext)).permission).toBe('notRequested');
   });
 
   test('does not treat a new phone that was never asked as a denial', async () => {
     const restoredContext = await startApp(newPhone);
     await restoreBytes(restoredContext, backupBytes);
     await syncHealthData(restoredContext);
-    expect((await getHealthStatus(restoredContext)).permission).toBe('notRequested');
+    expect((await loadHealthStatus(restoredContext)).permission).toBe('notRequested');
   });
 
   test('drops the restored cursor once', async () => {

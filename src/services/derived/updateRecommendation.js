@@ -15,7 +15,7 @@ import {
 import { findThresholdForDate } from '../../metrics/thresholds';
 import { indexItems } from '../../utils/collections';
 import { addDaysToDate, listDates } from '../../utils/dates';
-import { getRacePlan } from '../racePlan';
+import { readRacePlan } from '../race/readRacePlan';
 
 /** Replaces the Recommendation row with that of `today`. DailyLoad and recovery must be up to date. */
 export async function updateRecommendation(transaction, today, profile) {
@@ -27,7 +27,7 @@ export async function updateRecommendation(transaction, today, profile) {
   const threshold = findThresholdForDate(await listThresholds(transaction), today);
   const [{ band }] = await listWellnessDays(transaction, today, today);
   const sport = selectSport(activities, profile.sports);
-  const plannedDay = (await getRacePlan(transaction, today))?.days[0];
+  const plannedDay = (await readRacePlan(transaction, today))?.days[0];
 
   const workout = recommendWorkout({
     band,

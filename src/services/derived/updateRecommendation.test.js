@@ -1,7 +1,7 @@
 import { createTestContext, readTable } from '../../../test/createTestContext';
 import { seedToday } from '../../../test/seedToday';
 import { buildCalibratedSamples, buildDailyRides, buildRide, READY_NIGHT } from '../../../test/todayFixtures';
-import { saveRace } from '../race';
+import { saveRace } from '../race/race';
 import { refreshDerivedData } from './updateDerivedData';
 
 async function createReadyContext(activities, options) {

@@ -18,7 +18,7 @@ const RECENT_DAY_COUNT = 7;
  * that the last sync or request saw. `isUnavailable` means that HRV and sleep cannot be read, or that a
  * sync has found none for RECENT_DAY_COUNT days, which is all that a denial looks like on iOS.
  */
-export async function getHealthStatus(context) {
+export async function loadHealthStatus(context) {
   const { database, clock, healthSource } = context;
   const { storeName } = healthSource;
   const recentAt = subDays(clock.getNow(), RECENT_DAY_COUNT).toISOString();

@@ -1,15 +1,15 @@
 import { createTestContext } from '../../../test/createTestContext';
 import { buildSleepSample, createSyncContext } from '../../../test/health/syncFixtures';
-import { getHealthStatus, requestHealthPermission } from './healthStatus';
+import { loadHealthStatus, requestHealthPermission } from './healthStatus';
 import { syncHealthData } from './syncHealthData';
 
 async function syncAndGetStatus(context) {
   await syncHealthData(context);
-  return getHealthStatus(context);
+  return loadHealthStatus(context);
 }
 
 test('HRV and sleep are unavailable before permission is requested', async () => {
-  expect(await getHealthStatus(await createTestContext())).toEqual({
+  expect(await loadHealthStatus(await createTestContext())).toEqual({
     storeName: 'Apple Health',
     permission: 'notRequested',
     isUnavailable: true,
@@ -22,7 +22,7 @@ test('a grant makes HRV and sleep available while the first sync is pending', as
   const context = await createTestContext();
   await syncHealthData(context);
   await requestHealthPermission(context);
-  expect(await getHealthStatus(context)).toMatchObject({ permission: 'granted', isUnavailable: false });
+  expect(await loadHealthStatus(context)).toMatchObject({ permission: 'granted', isUnavailable: false });
 });
 
 test.each([
@@ -45,5 +45,5 @@ test('a failed read does not make stored HRV and sleep unavailable', async () =>
   await syncHealthData(context);
   context.healthSource.setState('failing');
   await expect(syncHealthData(context)).rejects.toThrow();
-  expect((await getHealthStatus(context)).isUnavailable).toBe(false);
+  expect((await loadHealthStatus(context)).isUnavailable).toBe(false);
 });

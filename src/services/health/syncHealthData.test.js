@@ -13,7 +13,7 @@ import {
   getLocalInstant,
 } from '../../../test/health/syncFixtures';
 import { openContext } from '../openContext';
-import { getHealthStatus } from './healthStatus';
+import { loadHealthStatus } from './healthStatus';
 import { syncHealthData } from './syncHealthData';
 
 const EIGHT_HOUR_NIGHT = buildSleepSample('s1', 0, -2, 6);
@@ -190,13 +190,13 @@ describe('failure', () => {
     const context = await createSyncedContext([]);
     context.healthSource.setState('failing');
     await expect(syncHealthData(context)).rejects.toThrow();
-    expect((await getHealthStatus(context)).lastError).toBe(
+    expect((await loadHealthStatus(context)).lastError).toBe(
       'Couldn’t sync with Apple Health. Your saved data is unchanged.',
     );
 
     context.healthSource.setState('granted');
     await syncHealthData(context);
-    expect((await getHealthStatus(context)).lastError).toBeNull();
+    expect((await loadHealthStatus(context)).lastError).toBeNull();
   });
 
   test('each page has its own timeout', async () => {

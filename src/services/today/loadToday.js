@@ -8,7 +8,7 @@ import { LOAD_HISTORY_DAY_COUNT, summarizeLoad } from '../../metrics/loadSummary
 import { computeDayRecovery, HRV_BASELINE_DAY_COUNT } from '../../metrics/recovery';
 import { isUnrated } from '../../metrics/tss';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
-import { getRacePlan } from '../racePlan';
+import { readRacePlan } from '../race/readRacePlan';
 import { readWorkout } from './workout';
 
 async function readLoad(connection, date, hasActivityToday) {
@@ -47,7 +47,7 @@ export function loadToday({ database }) {
     const hasActivityToday = activities.some(({ localDate }) => localDate === date);
     const load = await readLoad(connection, date, hasActivityToday);
     const recovery = await readRecovery(connection, date, load.hasActivities ? load.startOfDay.tsb : null);
-    const race = await getRacePlan(connection, date);
+    const race = await readRacePlan(connection, date);
     const raceName = race?.date === date ? race.name : null;
     return { date, recovery, workout, load, raceName, unratedActivities: activities.filter(isUnrated) };
   });

@@ -2,7 +2,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { seedToday } from '../../../test/seedToday';
 import { buildCalibratedSamples, buildDailyRides, buildRide, READY_NIGHT } from '../../../test/todayFixtures';
 import { syncHealthData } from '../health/syncHealthData';
-import { saveRace } from '../race';
+import { saveRace } from '../race/race';
 import { loadToday } from './loadToday';
 
 async function loadSeededToday(seed, options) {

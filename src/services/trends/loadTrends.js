@@ -1,13 +1,9 @@
 import { DAYS_PER_WEEK } from '../../constants/time';
 import { TREND_RANGES } from '../../constants/trendRanges';
+import { findLastActivityDate, listVo2maxEstimates } from '../../database/activityRepository';
 import { listDailyLoads } from '../../database/dailyLoadRepository';
 import { getProfile } from '../../database/profileRepository';
-import {
-  findLastActivityDate,
-  listVo2maxEstimates,
-  sumWeeklyTss,
-  sumWeeklyZoneSeconds,
-} from '../../database/trendQueries';
+import { sumWeeklyTss, sumWeeklyZoneSeconds } from '../../database/weeklyTotalsRepository';
 import { listWellnessDays } from '../../database/wellnessRepository';
 import { computeStartingLoad } from '../../metrics/dailyLoad';
 import { ROLLING_DAY_COUNT } from '../../metrics/trends';

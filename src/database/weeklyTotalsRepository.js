@@ -1,12 +1,22 @@
-// Aggregates for Trends. Every range of dates includes both ends.
+// Totals of activities by week, from Monday to Sunday. Every range of dates includes both ends.
 
 // The Monday on or before an activity's local date.
 const WEEK_START_DATE = "date(localDate, 'weekday 0', '-6 days')";
 
-/** Returns the local date of the latest activity, or null when there is none. */
-export async function findLastActivityDate(connection) {
-  const row = await connection.getFirstAsync('SELECT max(localDate) AS date FROM Activity');
-  return row.date;
+/**
+ * Returns `{ weekStartDate, movingSec, tss, activities }` for each week with an activity of `sport`, or of
+ * any sport when it is null. `activities` holds `[id, localDate]` pairs. Both lists are latest first.
+ */
+export async function listActivityWeeks(connection, sport) {
+  const rows = await connection.getAllAsync(
+    `SELECT ${WEEK_START_DATE} AS weekStartDate,
+       sum(movingSec) AS movingSec, sum(tss) AS tss,
+       json_group_array(json_array(id, localDate) ORDER BY startAt DESC) AS activities
+     FROM Activity WHERE sport = coalesce(?, sport)
+     GROUP BY weekStartDate ORDER BY weekStartDate DESC`,
+    [sport],
+  );
+  return rows.map((row) => ({ ...row, activities: JSON.parse(row.activities) }));
 }
 
 /** Returns `{ weekStartDate, sport, total }`, the TSS of each week and sport that has an activity. */
@@ -29,15 +39,6 @@ export function sumWeeklyZoneSeconds(connection, fromDate, toDate) {
        tssSource = 'power' AND EXISTS (SELECT 1 FROM ZoneTime WHERE activityId = id AND kind = 'power'),
        'power', 'hr')
      WHERE localDate BETWEEN ? AND ? GROUP BY weekStartDate, zone`,
-    [fromDate, toDate],
-  );
-}
-
-/** Returns `{ date, sport, vo2max }`, the highest estimate of each date and sport that has one. */
-export function listVo2maxEstimates(connection, fromDate, toDate) {
-  return connection.getAllAsync(
-    `SELECT localDate AS date, sport, max(vo2maxEst) AS vo2max FROM Activity
-     WHERE localDate BETWEEN ? AND ? AND vo2maxEst IS NOT NULL GROUP BY localDate, sport`,
     [fromDate, toDate],
   );
 }

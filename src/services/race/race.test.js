@@ -1,4 +1,4 @@
-import { addActivity, createTestContext } from '../../test/createTestContext';
+import { addActivity, createTestContext } from '../../../test/createTestContext';
 import { loadRacePlan, saveRace } from './race';
 
 async function createContextWithRace(date) {

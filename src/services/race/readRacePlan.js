@@ -1,16 +1,16 @@
-import { getAppState } from '../database/appStateRepository';
-import { findDailyLoad } from '../database/dailyLoadRepository';
-import { getProfile } from '../database/profileRepository';
-import { computeStartingLoad } from '../metrics/dailyLoad';
-import { planRaceFromToday } from '../metrics/racePlan';
-import { addDaysToDate, listDates } from '../utils/dates';
+import { getAppState } from '../../database/appStateRepository';
+import { findDailyLoad } from '../../database/dailyLoadRepository';
+import { getProfile } from '../../database/profileRepository';
+import { computeStartingLoad } from '../../metrics/dailyLoad';
+import { planRaceFromToday } from '../../metrics/racePlan';
+import { addDaysToDate, listDates } from '../../utils/dates';
 
 /**
  * Returns null when no race is set or it is over, else `{ name, date, daysLeft }` and the result of
  * planRace, whose `days` have a `date` and run from `today` to race day. Without any activity there
  * is no load to plan from: `days` is empty and `obstacle` is 'noHistory'.
  */
-export async function getRacePlan(connection, today) {
+export async function readRacePlan(connection, today) {
   const race = await getAppState(connection, 'race');
   if (!race || race.date < today) return null;
   const dates = listDates(today, race.date);
