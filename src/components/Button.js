@@ -34,7 +34,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
-      {icon && !isBusy && <Icon name={icon} color={content} />}
+      {icon && !isBusy && <Icon name={icon} color={content} scalesWithText />}
       <AppText variant={fill ? 'button' : 'bodyStrong'} color={content} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -7,27 +7,31 @@ import { Icon } from './Icon';
 export function CardHeader({ icon, title, detail, hasChevron = false, children }) {
   return (
     <View style={styles.header}>
-      <View style={styles.group}>
-        <Icon name={icon} size={15} color="tint" />
-        <AppText role="heading" variant="overline" color="tint" style={styles.text}>
-          {title}
-        </AppText>
-      </View>
-      <View style={styles.group}>
-        {Boolean(detail) && (
-          <AppText variant="caption" color="onSurfaceTertiary" style={styles.text}>
-            {detail}
+      <View style={styles.content}>
+        <View style={styles.group}>
+          <Icon name={icon} size={15} color="tint" scalesWithText />
+          <AppText role="heading" variant="overline" color="tint" style={styles.text}>
+            {title}
           </AppText>
-        )}
-        {children}
-        {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceTertiary" />}
+        </View>
+        <View style={styles.group}>
+          {Boolean(detail) && (
+            <AppText variant="caption" color="onSurfaceTertiary" style={styles.text}>
+              {detail}
+            </AppText>
+          )}
+          {children}
+        </View>
       </View>
+      {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceTertiary" scalesWithText />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  header: { flexDirection: 'row', gap: 6 },
+  content: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -13,7 +13,7 @@ export function EmptyState({ icon, iconColor, title, message, children }) {
         <View style={styles.picture}>
           {icon ? <IconBadge name={icon} color={iconColor} size={64} /> : <TrendIllustration />}
         </View>
-        <AppText role="heading" variant="heading" align="center">
+        <AppText role="heading" variant="heading" align="center" style={styles.title}>
           {title}
         </AppText>
         <AppText color="onSurfaceTertiary" align="center">
@@ -29,5 +29,7 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.xl, gap: SPACING.lg },
   content: { alignItems: 'center', gap: SPACING.sm },
   picture: { marginBottom: SPACING.sm },
+  // A narrower title wraps into lines of similar length.
+  title: { maxWidth: '85%' },
   actions: { gap: 10 },
 });

@@ -1,8 +1,7 @@
 import { ActivityForm } from '../components/activityForm/ActivityForm';
+import { FormQueryContent } from '../components/layout/FormQueryContent';
 import { Screen } from '../components/layout/Screen';
-import { ScrollContent } from '../components/layout/ScrollContent';
 import { StackHeader } from '../components/layout/StackHeader';
-import { QueryContent } from '../components/QueryContent';
 import { useActivityFormData } from '../hooks/useActivityForm';
 
 export function ActivityFormScreen({ route }) {
@@ -11,13 +10,9 @@ export function ActivityFormScreen({ route }) {
   return (
     <Screen>
       <StackHeader isForm title={activityId ? 'Edit activity' : 'New activity'} />
-      {query.isSuccess ? (
-        <ActivityForm formData={query.data} />
-      ) : (
-        <ScrollContent>
-          <QueryContent query={query} skeletonHeights={[64, 300, 140]} />
-        </ScrollContent>
-      )}
+      <FormQueryContent query={query} skeletonHeights={[64, 300, 140]}>
+        {(formData) => <ActivityForm formData={formData} />}
+      </FormQueryContent>
     </Screen>
   );
 }

@@ -1,28 +1,23 @@
 import { useState } from 'react';
 import { CheckInForm } from '../components/checkIn/CheckInForm';
+import { FormQueryContent } from '../components/layout/FormQueryContent';
 import { Screen } from '../components/layout/Screen';
-import { ScrollContent } from '../components/layout/ScrollContent';
 import { StackHeader } from '../components/layout/StackHeader';
-import { QueryContent } from '../components/QueryContent';
 import { useCurrentDate } from '../hooks/useCurrentDate';
 import { useUnits } from '../hooks/useProfile';
 import { useCheckIn } from '../hooks/useToday';
 
-export function CheckInScreen({ route }) {
+export function CheckInScreen() {
   const today = useCurrentDate();
   const units = useUnits();
-  const [date, setDate] = useState(route.params?.date ?? today);
-  const checkIn = useCheckIn(date);
+  const [date, setDate] = useState(today);
+  const checkInQuery = useCheckIn(date);
   return (
     <Screen>
       <StackHeader title="Morning check-in" isForm />
-      {checkIn.data ? (
-        <CheckInForm checkIn={checkIn.data} today={today} units={units} onChangeDate={setDate} />
-      ) : (
-        <ScrollContent>
-          <QueryContent query={checkIn} skeletonHeights={[360]} />
-        </ScrollContent>
-      )}
+      <FormQueryContent query={checkInQuery} skeletonHeights={[360]}>
+        {(checkIn) => <CheckInForm checkIn={checkIn} today={today} units={units} onChangeDate={setDate} />}
+      </FormQueryContent>
     </Screen>
   );
 }

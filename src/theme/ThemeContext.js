@@ -29,3 +29,9 @@ export function useStyles(createStyles) {
 export function useColor(color) {
   return useTheme().colors[color] ?? color;
 }
+
+/** Resolves `color` like useColor, for an area that is not text. */
+export function useFillColor(color) {
+  const { colors } = useTheme();
+  return colors.fills[color] ?? colors[color] ?? color;
+}

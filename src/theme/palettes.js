@@ -1,4 +1,5 @@
 // `zones`, the sport tokens and `tsb` are for fills and icons; small text uses `zoneLabels` and `tsbLabel`.
+// `fills` replaces a token that is dark enough for text, and so too dull for a bar, a ring or a tint.
 const dark = {
   surface: '#0A1628',
   surfaceContainer: '#132036',
@@ -16,6 +17,10 @@ const dark = {
   statusWarning: '#FFC24B',
   statusError: '#FF6B5E',
   onStatusError: '#0A1628',
+  infoContainer: '#172742',
+  successContainer: '#172742',
+  warningContainer: '#172742',
+  errorContainer: '#172742',
   ctl: '#4FC3F7',
   atl: '#C792FF',
   tsb: '#FFC24B',
@@ -28,6 +33,7 @@ const dark = {
   other: '#8FA6BF',
   power: '#C792FF',
   heartRate: '#FF6B5E',
+  fills: {},
 };
 
 const light = {
@@ -47,6 +53,10 @@ const light = {
   statusWarning: '#9A6400',
   statusError: '#C8323C',
   onStatusError: '#FFFFFF',
+  infoContainer: '#E9F5FE',
+  successContainer: '#E6F9EF',
+  warningContainer: '#FFF7DB',
+  errorContainer: '#FFEFEF',
   ctl: '#0B72B5',
   atl: '#7B46C9',
   tsb: '#C27C00',
@@ -59,6 +69,7 @@ const light = {
   other: '#6F8397',
   power: '#7B46C9',
   heartRate: '#C8323C',
+  fills: { statusWarning: '#F2A900', tsb: '#F2A900' },
 };
 
 export const PALETTES = { dark: Object.freeze(dark), light: Object.freeze(light) };

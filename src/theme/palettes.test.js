@@ -19,6 +19,10 @@ const TOKEN_PAIRS = [
     [token, 'surface'],
     [token, 'surfaceContainer'],
   ]),
+  ...['infoContainer', 'successContainer', 'warningContainer', 'errorContainer'].flatMap((container) => [
+    ['onSurfaceSecondary', container],
+    ['tint', container],
+  ]),
   ['onButtonFill', 'buttonFill'],
   ['onStatusError', 'statusError'],
 ];

@@ -1,6 +1,7 @@
 import { endOfDay } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
+import { ALL_SPORTS } from '../../constants/sports';
 import { EARLIEST_DATE } from '../../constants/time';
 import { isRecorded } from '../../forms/activityForm';
 import { useActivityForm } from '../../hooks/useActivityForm';
@@ -13,10 +14,10 @@ import { Button } from '../Button';
 import { DateField } from '../form/DateField';
 import { TextField } from '../form/TextField';
 import { FormContent } from '../layout/FormContent';
+import { SportTiles } from '../SportTiles';
 import { EffortField } from './EffortField';
 import { MeasureFields } from './MeasureFields';
 import { SensorFields } from './SensorFields';
-import { SportField } from './SportField';
 import { StressPreview } from './StressPreview';
 
 const NOTES_COUNTER_MIN_LENGTH = MAX_NOTES_LENGTH * 0.9;
@@ -44,7 +45,7 @@ export function ActivityForm({ formData }) {
 
   return (
     <FormContent footer={footer}>
-      <SportField value={values.sport} onChange={selectSport} />
+      <SportTiles sports={ALL_SPORTS} selectedSports={[values.sport]} onPress={selectSport} />
       <DateField
         control={control}
         name="start"

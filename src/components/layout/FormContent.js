@@ -59,6 +59,8 @@ const createStyles = (colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
     backgroundColor: colors.surface,
   },
   actions: { flex: 1, gap: SPACING.xs },

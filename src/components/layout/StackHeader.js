@@ -16,7 +16,13 @@ export function StackHeader({ title, isForm = false, onBack, children }) {
       />
       <View style={styles.title}>
         {Boolean(title) && (
-          <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         )}

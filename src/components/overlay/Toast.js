@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../../theme/layout';
-import { useStyles } from '../../theme/ThemeContext';
+import { applyOpacity } from '../../theme/palettes';
+import { ThemeProvider, useStyles } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -11,8 +12,19 @@ const TONES = {
   error: { icon: 'warning', color: 'statusError', visibleMs: 6000 },
 };
 
-/** A brief message at the top of the screen, where no keyboard covers it. Touches pass through it. */
-export function Toast({ toast, onHide }) {
+// Clears the buttons of StackHeader and TabHeader.
+const HEADER_HEIGHT = 60;
+
+/** A brief message below the header, where no keyboard covers it. It is dark in both themes, and touches pass through it. */
+export function Toast(props) {
+  return (
+    <ThemeProvider scheme="dark">
+      <ToastContent {...props} />
+    </ThemeProvider>
+  );
+}
+
+function ToastContent({ toast, onHide }) {
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const { icon, color, visibleMs } = TONES[toast.tone];
@@ -28,9 +40,9 @@ export function Toast({ toast, onHide }) {
       role="status"
       entering={FadeInUp}
       exiting={FadeOut}
-      style={[styles.toast, { top: top + SPACING.sm }]}
+      style={[styles.toast, { top: top + HEADER_HEIGHT }]}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} scalesWithText />
       <AppText variant="bodyStrong" style={styles.message}>
         {toast.message}
       </AppText>
@@ -41,16 +53,19 @@ export function Toast({ toast, onHide }) {
 const createStyles = (colors) => ({
   toast: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    alignSelf: 'center',
+    marginHorizontal: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.onSurface, 0.2),
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceContainerHigh,
     boxShadow: '0 6px 20px #00000040',
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { useColor } from '../../theme/ThemeContext';
+import { useColor, useFillColor } from '../../theme/ThemeContext';
 import { formatNumber } from '../../utils/formatNumbers';
 import { Figure } from '../Figure';
 
@@ -20,7 +20,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 /** A ring filled to `score`, or empty for null. withTiming skips the motion when the system reduces it. */
 export function ScoreRing({ score, color }) {
   const trackColor = useColor('surfaceContainerHigh');
-  const fillColor = useColor(color);
+  const fillColor = useFillColor(color);
   const fraction = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()) }));
   useEffect(() => {
