@@ -26,7 +26,7 @@ export function DevMenuSheet({ environment, runAction, onClose }) {
 
   function showRecentDays() {
     onClose();
-    showToast('Six weeks loaded. The rest of the year follows shortly.');
+    showToast('Six weeks loaded. The figures will change when the rest of the year is in.');
   }
 
   return (

@@ -12,6 +12,8 @@ import { WeekHeader } from './WeekHeader';
 const COLLAPSE_ANIMATION = LinearTransition.duration(180);
 // Measured in viewport heights.
 const WINDOW_SIZE = 7;
+// Rows and week headers that fill a large phone in the first render.
+const INITIAL_ITEM_COUNT = 12;
 
 /** The virtualised list of `items` from useActivityIndex. Pulling it down syncs the health store. */
 export function ActivityList({ sport, items, placeholder }) {
@@ -35,6 +37,7 @@ export function ActivityList({ sport, items, placeholder }) {
       testID="activity-list"
       data={items}
       renderItem={renderItem}
+      initialNumToRender={INITIAL_ITEM_COUNT}
       windowSize={WINDOW_SIZE}
       itemLayoutAnimation={COLLAPSE_ANIMATION}
       ListEmptyComponent={placeholder}
