@@ -24,14 +24,19 @@ export function updateRow(transaction, table, id, changes) {
   ]);
 }
 
+/** Returns the part of a SELECT that unpacks one parameter: a JSON array of rows, each an array of `columns`. */
+export function buildJsonRowSource(columns) {
+  const values = columns.map((_, columnIndex) => `value ->> ${columnIndex}`);
+  // OFFSET stops SQLite from flattening the subquery, which would serialise each row once per column.
+  return `${values} FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)`;
+}
+
 /** Inserts or overwrites `rows` in one statement, which crosses the native bridge once. */
 export async function replaceRows(transaction, table, columns, rows) {
   if (rows.length === 0) return;
-  const values = columns.map((_, columnIndex) => `entry.value ->> ${columnIndex}`);
-  await transaction.runAsync(
-    `REPLACE INTO ${table} (${columns}) SELECT ${values} FROM json_each(?) AS entry`,
-    [encodeRows(columns, rows)],
-  );
+  await transaction.runAsync(`REPLACE INTO ${table} (${columns}) SELECT ${buildJsonRowSource(columns)}`, [
+    encodeRows(columns, rows),
+  ]);
 }
 
 /** Sets `columns` on many rows in one statement. Each of `rows` is matched by its `keyColumn`. */

@@ -1,3 +1,5 @@
+import { buildJsonRowSource } from './rows';
+
 const VALUE_COLUMNS = ['hr', 'powerW', 'speedMps', 'altM', 'distanceM'];
 const COLUMNS = ['tSec', ...VALUE_COLUMNS];
 
@@ -11,11 +13,8 @@ export function insertStream(transaction, activityId, stream) {
     altM && altM[index],
     distanceM && distanceM[index],
   ]);
-  const values = COLUMNS.map((_, columnIndex) => `value ->> ${columnIndex}`);
-  // OFFSET stops SQLite from flattening the subquery, which would serialise each row once per column.
   return transaction.runAsync(
-    `INSERT INTO StreamPoint (activityId, ${COLUMNS})
-     SELECT ?, ${values} FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)`,
+    `INSERT INTO StreamPoint (activityId, ${COLUMNS}) SELECT ?, ${buildJsonRowSource(COLUMNS)}`,
     [activityId, JSON.stringify(rows)],
   );
 }
