@@ -37,6 +37,7 @@ CREATE TABLE Activity (
   workKj REAL,
   elevationGainM REAL,
   recordedFtpW INTEGER,
+  recordedRpe INTEGER,
   isPowerIgnored INTEGER NOT NULL,
   isHrIgnored INTEGER NOT NULL,
   intensityFactor REAL,

@@ -46,7 +46,7 @@ describe('named errors', () => {
     ['records without a session', { session: null }, 'No activity found'],
     [
       'an empty session',
-      { session: { startTime: null, timerSec: null, elapsedSec: null } },
+      { session: { startTime: null, timerSec: null, elapsedSec: null }, mapRecord: () => null },
       'No activity found',
     ],
     ['a lone transition', { sport: 'transition' }, 'No activity found'],

@@ -40,7 +40,9 @@ function findRangeStartSec({ session, part, startSec, range }, firstRecord) {
 
 function listPartSessions(part) {
   const firstRecord = part.records.find((record) => record.timestamp);
-  const sessions = part.sessions.filter(hasTiming);
+  // The only session of a part needs no timing of its own when its records have timestamps.
+  const sessions =
+    part.sessions.length === 1 && firstRecord ? part.sessions : part.sessions.filter(hasTiming);
   const startSeconds = sessions.map((session, index) =>
     findStartSec(session, index === 0 ? firstRecord : null),
   );

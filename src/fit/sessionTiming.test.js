@@ -31,6 +31,15 @@ describe('movingSec and durationSec', () => {
   });
 });
 
+test('a session without any time field takes its start and duration from the records', async () => {
+  const session = { timestamp: null, startTime: null, timerSec: null, elapsedSec: null };
+  expect(await parseFixture({ hr: 140, hasTimerEvents: false, session })).toMatchObject({
+    startAt: '2024-05-02T08:00:00.000Z',
+    movingSec: 600,
+    durationSec: 600,
+  });
+});
+
 describe('startAt', () => {
   test.each([
     ['the first record when start_time is absent', { session: { startTime: null, timestamp: null } }],

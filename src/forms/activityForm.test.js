@@ -91,6 +91,11 @@ describe('an edit', () => {
     expect(Object.keys(errors)).toEqual(['rpe']);
   });
 
+  test('of the RPE is valid when merged notes exceed the length limit', () => {
+    const activity = { ...importedRide, notes: 'x'.repeat(6000) };
+    expect(evaluateEdits({ rpe: 5 }, { activity }).errors).toEqual({});
+  });
+
   test('of the notes leaves an unrated import unrated', () => {
     const activity = buildActivity({ source: 'health', tssSource: 'rpe' });
     expect(evaluateEdits({ notes: 'Windy' }, { activity }).errors).toEqual({});

@@ -37,11 +37,14 @@ export function isRicherActivity(first, second) {
   return difference === 0 ? first.externalKey < second.externalKey : difference > 0;
 }
 
-/** Returns the `rpe` and `notes` that survive when `activities` merge. An earlier element's RPE wins. */
+/**
+ * Returns the `{ rpe, recordedRpe, notes }` that survive when `activities` merge. An `rpe` that differs from
+ * the file's `recordedRpe` was entered by the athlete, and wins. Otherwise the highest recorded one does,
+ * so that the order of arrival has no effect.
+ */
 export function mergeAthleteInput(activities) {
+  const enteredRpe = activities.find(({ rpe, recordedRpe }) => rpe !== null && rpe !== recordedRpe)?.rpe;
+  const recordedRpe = Math.max(...activities.map((activity) => activity.recordedRpe ?? 0)) || null;
   const distinctNotes = new Set(activities.map(({ notes }) => notes).filter(Boolean));
-  return {
-    rpe: activities.find(({ rpe }) => rpe !== null)?.rpe ?? null,
-    notes: [...distinctNotes].join('\n\n'),
-  };
+  return { rpe: enteredRpe ?? recordedRpe, recordedRpe, notes: [...distinctNotes].join('\n\n') };
 }

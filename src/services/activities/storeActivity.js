@@ -63,6 +63,7 @@ function buildActivityRow(plainActivity, summary) {
     normPowerW: summary?.normPowerW || fields.normPowerW || fields.avgPowerW || null,
     workKj: summary?.workKj ?? estimateWorkKj(fields),
     elevationGainM: summary?.elevationGainM ?? null,
+    recordedRpe: fields.source === 'fit' ? fields.rpe : null,
     isPowerIgnored: false,
     isHrIgnored: false,
   };

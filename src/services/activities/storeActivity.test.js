@@ -2,8 +2,9 @@ import { buildTestStream } from '../../../test/builders';
 import { addActivity, createTestContext, readTable } from '../../../test/createTestContext';
 import { findStream } from '../../database/streamRepository';
 import { deleteActivity } from './deleteActivity';
+import { saveActivity } from './saveActivity';
 
-function buildRecording(source, externalKey, { hour = 10, minute = 0, ...overrides } = {}) {
+function buildSourcedRide(source, externalKey, { hour = 10, minute = 0, ...overrides } = {}) {
   return { source, externalKey, startAt: new Date(2027, 0, 11, hour, minute).toISOString(), ...overrides };
 }
 
@@ -62,9 +63,9 @@ describe('analysis', () => {
 });
 
 describe('duplicates', () => {
-  const watchFile = buildRecording('fit', 'watch');
-  const headUnitFile = buildRecording('fit', 'headUnit', { minute: 4, movingSec: 3420, avgPowerW: 200 });
-  const healthWorkout = buildRecording('health', 'uuid');
+  const watchFile = buildSourcedRide('fit', 'watch');
+  const headUnitFile = buildSourcedRide('fit', 'headUnit', { minute: 4, movingSec: 3420, avgPowerW: 200 });
+  const healthWorkout = buildSourcedRide('health', 'uuid');
 
   test('an existing externalKey is a duplicate', async () => {
     const context = await createTestContext();
@@ -80,8 +81,8 @@ describe('duplicates', () => {
   });
 
   test('a fragment with power does not replace a whole ride', async () => {
-    const wholeRide = buildRecording('fit', 'watch', { movingSec: 14400 });
-    const fragment = buildRecording('fit', 'fragment', { movingSec: 600, avgPowerW: 200 });
+    const wholeRide = buildSourcedRide('fit', 'watch', { movingSec: 14400 });
+    const fragment = buildSourcedRide('fit', 'fragment', { movingSec: 600, avgPowerW: 200 });
     expect(await listStoredKeys([wholeRide, fragment])).toContain('watch');
   });
 
@@ -90,6 +91,25 @@ describe('duplicates', () => {
     await addActivity(context, { rpe: 7, notes: 'Windy' });
     const result = await addActivity(context, { ...watchFile, rpe: 4 });
     expect(result).toMatchObject({ status: 'replaced', activity: { source: 'fit', rpe: 7, notes: 'Windy' } });
+  });
+
+  test.each([
+    ['first', headUnitFile, 6, watchFile, 4],
+    ['second', watchFile, 4, headUnitFile, 6],
+  ])(
+    'the higher RPE of two files is kept when it arrives %s',
+    async (_, first, firstRpe, second, secondRpe) => {
+      const context = await createTestContext();
+      await addActivity(context, { ...first, rpe: firstRpe });
+      expect((await addActivity(context, { ...second, rpe: secondRpe })).activity.rpe).toBe(6);
+    },
+  );
+
+  test('an edited RPE wins over the higher RPE of a richer file', async () => {
+    const context = await createTestContext();
+    const { activity } = await addActivity(context, { ...watchFile, rpe: 4 });
+    await saveActivity(context, { activityId: activity.id, changes: { rpe: 3 } });
+    expect((await addActivity(context, { ...headUnitFile, rpe: 6 })).activity.rpe).toBe(3);
   });
 
   test.each([

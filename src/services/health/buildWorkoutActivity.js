@@ -1,12 +1,8 @@
 // Converts a health store workout and its series to a plain activity.
-import { MS_PER_SEC, SEC_PER_MIN } from '../../constants/time';
-import {
-  chooseDurationSec,
-  isValidDuration,
-  isValidStart,
-  isValidTimerTime,
-} from '../../metrics/activityTiming';
+import { EARLIEST_DATE, MS_PER_SEC, SEC_PER_MIN } from '../../constants/time';
+import { chooseDurationSec, isValidDuration, isValidTimerTime } from '../../metrics/activityTiming';
 import { buildStream } from '../../metrics/stream';
+import { toLocalDate } from '../../utils/dates';
 import { clampValue, sumValues } from '../../utils/numbers';
 
 // A longer distance sample counts in the total only: spreading it would invent an even pace.
@@ -45,9 +41,9 @@ function computeTimer(workout) {
   return { elapsedSec, movingSec, timerIntervals };
 }
 
-/** A valid workout lasts 1 minute to 24 hours and starts between 2000 and `now`. */
-export function isValidWorkout(workout, now) {
-  return isValidStart(new Date(workout.startAt), now) && isValidDuration(computeTimer(workout).movingSec);
+/** A valid workout lasts 1 minute to 24 hours and starts in the year 2000 or later. */
+export function isValidWorkout(workout) {
+  return toLocalDate(workout.startAt) >= EARLIEST_DATE && isValidDuration(computeTimer(workout).movingSec);
 }
 
 /** Converts points to seconds since the workout's start, in ascending order. */

@@ -1,7 +1,6 @@
 import { buildWorkoutActivity, isValidWorkout } from './buildWorkoutActivity';
 
 const START_MS = Date.parse('2026-06-10T10:00:00Z');
-const NOW = new Date('2026-06-15T12:00:00Z');
 const getInstant = (offsetSec) => new Date(START_MS + offsetSec * 1000).toISOString();
 const buildPause = (startSec, endSec) => ({ startAt: getInstant(startSec), endAt: getInstant(endSec) });
 const buildPoint = (startSec, endSec, value) => ({
@@ -91,13 +90,8 @@ describe('isValidWorkout', () => {
     ['lasts 59 s', { endAt: getInstant(59) }, false],
     ['lasts over 24 h', { endAt: getInstant(86_401) }, false],
     ['ends before it starts', { endAt: getInstant(-600) }, false],
-    [
-      'starts in the future',
-      { startAt: '2026-06-16T10:00:00.000Z', endAt: '2026-06-16T11:00:00.000Z' },
-      false,
-    ],
     ['starts before 2000', { startAt: '1999-06-16T10:00:00.000Z', endAt: '1999-06-16T11:00:00.000Z' }, false],
   ])('classifies a workout that %s', (_, overrides, expected) => {
-    expect(isValidWorkout(buildWorkout(overrides), NOW)).toBe(expected);
+    expect(isValidWorkout(buildWorkout(overrides))).toBe(expected);
   });
 });

@@ -64,6 +64,16 @@ describe('import', () => {
     expect(await listActivities(context)).toMatchObject([{ externalKey: 'w1' }]);
   });
 
+  test('a workout that starts in the future is not imported', async () => {
+    const context = await createSyncedContext(buildWorkout({ dayOffset: 0 }));
+    expect(await listActivities(context)).toEqual([]);
+  });
+
+  test('a workout that started in the future is imported once its start has passed', async () => {
+    const context = await createSyncedContext(buildWorkout({ dayOffset: 0 }));
+    expect((await syncAt(context, 0, 12)).importedCount).toBe(1);
+  });
+
   test('one workout that two apps wrote is imported once', async () => {
     const context = await createSyncedContext(buildWorkout(), buildWorkout({ key: 'w2' }));
     expect(await listActivities(context)).toHaveLength(1);

@@ -1,5 +1,5 @@
 // Decides when a workout's series is read: once, unless the workout changes or a series is still missing.
-import { addDays } from 'date-fns';
+import { addDays, max } from 'date-fns';
 import {
   cancelHealthWorkoutReads,
   findHealthWorkout,
@@ -39,16 +39,18 @@ export async function queueWorkouts(
   { now, sinceDate, isFirstSync },
 ) {
   for (const workout of workouts) {
-    if (!isValidWorkout(workout, now) || toLocalDate(workout.endAt) < sinceDate) continue;
+    if (!isValidWorkout(workout) || toLocalDate(workout.endAt) < sinceDate) continue;
     const lastImport = (await findHealthWorkout(transaction, workout.key))?.lastImport ?? null;
     if (isImportCurrent(lastImport, workout) && isImportComplete(lastImport)) continue;
+    // A workout that starts in the future waits for the phone's clock, because the store lists it only once.
+    const dueTime = max([now, workout.startAt]);
     await writeHealthWorkout(transaction, {
       key: workout.key,
       workout,
       lastImport,
-      queuedAt: now.toISOString(),
-      nextReadAt: now.toISOString(),
-      retryUntilAt: addDays(isFirstSync ? new Date(workout.endAt) : now, RETRY_DAY_COUNT).toISOString(),
+      queuedAt: dueTime.toISOString(),
+      nextReadAt: dueTime.toISOString(),
+      retryUntilAt: addDays(isFirstSync ? new Date(workout.endAt) : dueTime, RETRY_DAY_COUNT).toISOString(),
       failureCount: 0,
     });
   }

@@ -63,12 +63,13 @@ export function createImportQueue(context, onChange) {
   }
 
   async function drainQueue() {
-    while (queuedFiles.length > 0) {
+    // At least one pass runs, so that `activeRun` is assigned before it is cleared.
+    do {
       if (status !== 'stopping') status = 'running';
       publishReport();
       await importQueuedFiles().catch(recordError);
       await runEdit(context, deleteUnfinishedImportJobs).catch(recordError);
-    }
+    } while (queuedFiles.length > 0);
     if (status === 'running' || status === 'stopping') status = 'finished';
     activeRun = null;
     return publishReport();

@@ -123,6 +123,13 @@ test('a database failure inside a nested archive removes its temporary file', as
   expect(context.fileAccess.listTemporaryFiles()).toEqual([]);
 });
 
+test('an empty list of files does not block the next import', async () => {
+  const queue = createImportQueue(context);
+  await queue.addFiles([]);
+  const report = await queue.addFiles(writePickedFiles(context, { 'ride.fit': buildRideFile(5) }));
+  expect(report.counts.saved).toBe(1);
+});
+
 test('files added during an import join its report', async () => {
   const queue = createImportQueue(context);
   runAtFile(1, () => queue.addFiles(writePickedFiles(context, { 'd.fit': buildRideFile(8) })));

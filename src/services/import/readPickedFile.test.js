@@ -39,6 +39,14 @@ test.each([
   expect(context.fileAccess.listTemporaryFiles()).toEqual([]);
 });
 
+test.each([
+  ['two members', [gzipSync(RIDE.bytes.subarray(0, 500)), gzipSync(RIDE.bytes.subarray(500))]],
+  ['512 bytes of padding', [gzipSync(RIDE.bytes), Buffer.alloc(512)]],
+])('a gzip file with %s is imported', async (_, parts) => {
+  const report = await importBytes(context, { 'ride.fit.gz': Buffer.concat(parts) });
+  expect(listOutcomes(report)).toEqual([['ride.fit.gz', 'saved']]);
+});
+
 test('a gzipped file is a duplicate of its plain form', async () => {
   const report = await importBytes(context, { 'a.fit': RIDE.bytes, 'a.fit.gz': gzipSync(RIDE.bytes) });
   expect(report.results[1]).toMatchObject({ status: 'duplicate', duplicateKind: 'sameFile' });

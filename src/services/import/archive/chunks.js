@@ -1,4 +1,5 @@
 // File content travels as an async iterable of Uint8Array chunks, so that no archive is held in memory.
+import { FlateErrorCode } from 'fflate';
 import { MAX_FIT_FILE_BYTES } from '../../../constants/limits';
 import { UserFacingError } from '../../../utils/UserFacingError';
 import { IMPORT_ERROR_MESSAGES } from '../importErrors';
@@ -23,6 +24,17 @@ export async function* readChunks(reader, offset, length) {
   }
 }
 
+/** Returns true when `input` reaches bytes that follow the last gzip member, which gzip itself ignores. */
+function pushUntilTrailingBytes(decompressor, input) {
+  try {
+    decompressor.push(input);
+    return false;
+  } catch (error) {
+    if (error.code !== FlateErrorCode.InvalidHeader) throw error;
+    return true;
+  }
+}
+
 /** Yields the output of `Decompressor`, fflate's Inflate or Gunzip, for the compressed `chunks`. */
 export async function* decompressChunks(chunks, Decompressor) {
   const outputChunks = [];
@@ -36,7 +48,7 @@ export async function* decompressChunks(chunks, Decompressor) {
     for (let offset = 0; offset < chunk.length; offset += PUSH_BYTES) {
       const input = chunk.subarray(offset, offset + PUSH_BYTES);
       inputBytesWithoutOutput += input.length;
-      decompressor.push(input);
+      if (pushUntilTrailingBytes(decompressor, input)) return yield* outputChunks;
       if (inputBytesWithoutOutput > MAX_INPUT_BYTES_WITHOUT_OUTPUT) {
         throw new Error(`${inputBytesWithoutOutput} compressed bytes produced no output`);
       }
