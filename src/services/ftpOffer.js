@@ -29,7 +29,10 @@ export function loadFtpOffer({ database, clock }) {
   });
 }
 
-/** Adds the offered FTP. When a later threshold would hide it, that one is kept and the FTP also starts today. */
+/**
+ * Adds the offered FTP. When a later threshold would hide it, that one is kept and the FTP also starts today.
+ * The offer is dismissed too, so that it does not return if the athlete lowers the accepted value.
+ */
 export async function acceptFtpOffer(context, { ftpW, effectiveFrom }) {
   const today = toLocalDate(context.clock.getNow());
   const isHidden = findThresholdForDate(await loadThresholds(context), today).effectiveFrom > effectiveFrom;
@@ -38,6 +41,7 @@ export async function acceptFtpOffer(context, { ftpW, effectiveFrom }) {
     context,
     dates.map((date) => ({ effectiveFrom: date, ftpW })),
   );
+  await dismissFtpOffer(context, { ftpW });
 }
 
 export function dismissFtpOffer({ database, clock }, { ftpW }) {

@@ -86,3 +86,11 @@ test('a stronger ride after a dismissal is offered', async () => {
   await addEffort('2027-01-12', 320);
   expect((await loadFtpOffer(context)).ftpW).toBe(304);
 });
+
+test('an accepted offer does not return when its threshold is lowered', async () => {
+  await addEffort('2027-01-12', 300);
+  await acceptFtpOffer(context, await loadFtpOffer(context));
+  const [, acceptedThreshold] = await loadThresholds(context);
+  await saveThreshold(context, { ...acceptedThreshold, ftpW: 275 });
+  expect(await loadFtpOffer(context)).toBeNull();
+});

@@ -16,14 +16,11 @@ export function FtpOfferCard() {
   if (!offer) return null;
 
   const { ftpW, currentFtpW, effectiveFrom, effort } = offer;
+  const startText = formatDate(effectiveFrom, 'dayMonth');
   const effortText = `You held ${formatNumber(effort.powerW)} W for 20 minutes on ${formatDate(effort.date, 'dayMonth')}.`;
   return (
     <Card>
-      <CardHeader
-        icon="speedometer-outline"
-        title="New FTP"
-        detail={`From ${formatDate(effectiveFrom, 'dayMonth')}`}
-      />
+      <CardHeader icon="speedometer-outline" title="New FTP" detail={`From ${startText}`} />
       <View>
         <AppText variant="heading">
           {currentFtpW
@@ -37,7 +34,9 @@ export function FtpOfferCard() {
         <Button
           label={`Use ${ftpW} W`}
           isBusy={accept.isPending}
-          onPress={() => accept.mutate(offer, { onSuccess: () => showToast(`FTP set to ${ftpW} W`) })}
+          onPress={() =>
+            accept.mutate(offer, { onSuccess: () => showToast(`FTP is ${ftpW} W from ${startText}`) })
+          }
         />
       </FieldRow>
     </Card>
