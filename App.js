@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -45,6 +45,8 @@ function AppContent({ adapters, children }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
   const startup = useStartup(adapters);
   const dataResetCount = useDataResetCount();
+  // Files that wait for a profile. They are held here because a restore remounts the navigator.
+  const waitingUrisRef = useRef([]);
   const themePreference = useFlagQuery(adapters, 'themePreference');
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = themePreference.data in PALETTES ? themePreference.data : systemScheme;
@@ -65,7 +67,7 @@ function AppContent({ adapters, children }) {
         <ServiceContext value={startup.data ?? adapters}>
           <OverlayProvider>
             {startup.data ? (
-              <RootNavigator key={dataResetCount} />
+              <RootNavigator key={dataResetCount} waitingUrisRef={waitingUrisRef} />
             ) : (
               <StartupErrorScreen
                 error={startup.error}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useIncomingUrls, useOpenedFileImport } from '../hooks/useIncomingUrls';
 import { useInterruptedImportNotice } from '../hooks/useInterruptedImportNotice';
 import { useOverlay } from '../hooks/useOverlay';
@@ -11,11 +11,10 @@ const FILE_URL_PATTERN = /^(file|content):\/\//;
  * Routes the URLs that other apps open, and reports an interrupted import. A file waits until the
  * athlete `isOnboarded`. It renders after the navigator, whose effects must have run before it navigates.
  */
-export function LaunchListener({ isOnboarded }) {
+export function LaunchListener({ isOnboarded, waitingUrisRef }) {
   const navigation = useNavigation();
   const { showToast } = useOverlay();
   const importOpenedFiles = useOpenedFileImport();
-  const waitingUrisRef = useRef([]);
   useInterruptedImportNotice();
 
   useIncomingUrls((url) => {
@@ -32,7 +31,7 @@ export function LaunchListener({ isOnboarded }) {
   const importWaitingFiles = useEffectEvent(() => importOpenedFiles(waitingUrisRef.current.splice(0)));
   useEffect(() => {
     if (isOnboarded && waitingUrisRef.current.length > 0) importWaitingFiles();
-  }, [isOnboarded]);
+  }, [isOnboarded, waitingUrisRef]);
 
   return null;
 }

@@ -2,6 +2,7 @@ import { pathToFileURL } from 'node:url';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildRideFile } from '../../test/archive/importFixtures';
 import { interruptImport } from '../../test/archive/interruptImport';
+import { createBackupBytes, queuePickedBackup } from '../../test/backup/backupFixtures';
 import { createTestAdapters } from '../../test/createTestContext';
 import { fillInputs, pressButton } from '../../test/formActions';
 import { renderApp, renderOnboardedApp } from '../../test/renderApp';
@@ -43,6 +44,16 @@ test('a file that arrives before onboarding is imported after it', async () => {
   await fillInputs({ Weight: '70', 'Threshold HR': '170', 'Max HR': '190', 'Resting HR': '50' });
   await pressButton('Continue');
   await pressButton(/Skip/);
+  expect(await findHeading('Morning ride')).toBeOnTheScreen();
+});
+
+test('a file that arrives before onboarding is imported after a restore', async () => {
+  adapters = createTestAdapters();
+  openRideFile(adapters);
+  queuePickedBackup(adapters, await createBackupBytes());
+  await renderApp(adapters);
+  await pressButton('Restore from a backup');
+  await userEvent.press(await screen.findByRole('button', { name: 'Restore' }, WAIT));
   expect(await findHeading('Morning ride')).toBeOnTheScreen();
 });
 

@@ -44,7 +44,7 @@ function createNavigationTheme({ scheme, colors }) {
 }
 
 /** Shows onboarding until a profile exists, and the tabs with their pushed screens after that. */
-export function RootNavigator() {
+export function RootNavigator({ waitingUrisRef }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const { data: profile, error } = useProfile();
@@ -85,7 +85,7 @@ export function RootNavigator() {
           navigationKey={profile ? 'app' : 'onboarding'}
         />
       </Stack.Navigator>
-      <LaunchListener isOnboarded={Boolean(profile)} />
+      <LaunchListener isOnboarded={Boolean(profile)} waitingUrisRef={waitingUrisRef} />
     </NavigationContainer>
   );
 }
