@@ -46,6 +46,12 @@ function selectBandByTsb(tsb) {
   return tsb <= FRESH_TSB ? 'easy' : 'moderate';
 }
 
+/** Returns `band`, lowered to rest on a taper's rest day and to easy on the day before the race. */
+function selectTaperBand(band, taperTss, isRaceEve) {
+  if (band === 'rest' || (taperTss !== null && taperTss < TAPER_REST_TSS)) return 'rest';
+  return isRaceEve ? 'easy' : band;
+}
+
 function buildCappedWorkout(band, tssRates, capTss) {
   const allowsLongIntervals = band === 'ready' && capTss >= computeTemplateTss('longIntervals', tssRates);
   const templateName = allowsLongIntervals ? 'longIntervals' : BAND_TEMPLATES[band];
@@ -57,15 +63,28 @@ function buildCappedWorkout(band, tssRates, capTss) {
  * Returns `{ sport, scale, zone, durationMin, targetTss, steps, reason }`. `taperTss` is the race plan's
  * TSS for today, or null outside a taper. It applies only where it lowers the workout.
  */
-export function recommendWorkout({ band, tsb, sport, scale, loadCapTss, taperTss = null }) {
+export function recommendWorkout({
+  band,
+  tsb,
+  sport,
+  scale,
+  loadCapTss,
+  taperTss = null,
+  isRaceEve = false,
+}) {
   const tssRates = listTssRates(scale, sport);
   const usualBand = band === 'unknown' ? selectBandByTsb(tsb) : band;
   const usualWorkout = buildCappedWorkout(usualBand, tssRates, loadCapTss);
-  const isTaperRest = taperTss !== null && taperTss < TAPER_REST_TSS;
+  const taperBand = selectTaperBand(usualBand, taperTss, isRaceEve);
   const capTss = Math.min(loadCapTss, taperTss ?? Infinity);
-  const { isShortened, ...workout } = buildCappedWorkout(isTaperRest ? 'rest' : usualBand, tssRates, capTss);
+  const { isShortened, ...workout } = buildCappedWorkout(taperBand, tssRates, capTss);
   const isTapered = workout.zone < usualWorkout.zone || workout.targetTss < usualWorkout.targetTss;
-  return { sport, scale, ...workout, reason: describeReason({ band, workout, isShortened, isTapered }) };
+  return {
+    sport,
+    scale,
+    ...workout,
+    reason: describeReason({ band, workout, isShortened, isTapered, isRaceEve }),
+  };
 }
 
 /** Returns true once `todayTss` reaches `targetTss`, both rounded as the athlete sees them. */

@@ -96,6 +96,17 @@ describe('recommendWorkout', () => {
     expect(recommend({ loadCapTss: 40, taperTss: 90 })).toEqual(recommend({ loadCapTss: 40 }));
   });
 
+  test('the day before a race has no intervals', () => {
+    expect(recommend({ taperTss: 44, isRaceEve: true })).toMatchObject({
+      zone: 2,
+      reason: 'You race tomorrow, so keep it easy. Your race taper lowers the workout.',
+    });
+  });
+
+  test('the day before a race keeps the rest workout', () => {
+    expect(recommend({ band: 'rest', taperTss: 44, isRaceEve: true }).zone).toBe(1);
+  });
+
   test('a taper below 10 TSS gives the rest workout', () => {
     expect(recommend({ taperTss: 9 })).toMatchObject({ zone: 1, reason: expect.stringContaining('taper') });
   });

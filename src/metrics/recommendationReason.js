@@ -8,13 +8,14 @@ const BAND_REASONS = {
   rest: 'Your recovery is low, so go very gently or rest.',
   unknown: 'There’s no recovery score yet, so this follows your form alone.',
 };
+const RACE_EVE_REASON = 'You race tomorrow, so keep it easy.';
 
-export function describeReason({ band, workout, isShortened, isTapered }) {
+export function describeReason({ band, workout, isShortened, isTapered, isRaceEve }) {
   const { zone, steps } = workout;
   if (isTapered && zone === REST_ZONE)
     return 'Your race taper calls for rest, so go very gently or not at all.';
 
-  const sentences = [BAND_REASONS[band]];
+  const sentences = [isRaceEve && isTapered ? RACE_EVE_REASON : BAND_REASONS[band]];
   if (isTapered) sentences.push('Your race taper lowers the workout.');
   else if (isShortened) sentences.push(`Z${zone} time is cut to stay near your recent load.`);
   const optionalStep = steps.find(({ kind }) => kind === 'optional');

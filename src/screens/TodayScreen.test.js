@@ -98,6 +98,29 @@ test('race day replaces the workout', async () => {
   expect(screen.queryByText('Today’s workout')).not.toBeOnTheScreen();
 });
 
+test('race day stops advising a warm-up once the race is recorded', async () => {
+  await renderOnboardedApp(async (context) => {
+    await seedToday(context, { activities: [buildRide(0)] });
+    await saveRace(context, { name: 'Fondo', date: '2027-01-12' });
+  });
+  expect(await screen.findByText('100 TSS today. Well done.')).toBeOnTheScreen();
+});
+
+test('the day before a race does not advise a ready athlete to go hard', async () => {
+  await renderOnboardedApp(async (context) => {
+    await seedToday(context, { samples: READY_SAMPLES, activities: [buildRide(60)] });
+    await saveRace(context, { name: 'Fondo', date: '2027-01-13' });
+  });
+  await screen.findByText('Ready');
+  expect(screen.queryByText(/hard/)).not.toBeOnTheScreen();
+});
+
+test('a load warning hides the advice to go hard', async () => {
+  await renderToday({ samples: READY_SAMPLES, activities: [buildRide(1)] });
+  await screen.findByText('Risk of overtraining');
+  expect(screen.queryByText(/go hard/)).not.toBeOnTheScreen();
+});
+
 test('the recovery breakdown shows the points and weight of an input', async () => {
   await renderToday({ samples: buildCalibratedSamples({ hrvMs: 60, sleepMin: 240 }) });
   await pressButton(/^Recovery/);

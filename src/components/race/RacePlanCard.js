@@ -14,12 +14,13 @@ import { ListRow } from '../ListRow';
 import { StatGrid } from '../StatGrid';
 import { describeCountdown, describeOutlook } from './describeRacePlan';
 
-function listPlanStats({ days, raceDayLoad }) {
+function listPlanStats({ days, daysLeft, raceDayLoad }) {
   const weekTss = sumValues(days.slice(0, DAYS_PER_WEEK).map(({ tss }) => tss));
+  const weekLabel = daysLeft < DAYS_PER_WEEK ? 'Until the race' : 'Next 7 days';
   return [
     { label: 'Race fitness', value: formatNumber(raceDayLoad.ctl, 1), color: 'ctl' },
     { label: 'Race form', value: formatSignedNumber(raceDayLoad.tsb, 1), color: 'tsb' },
-    { label: 'Next 7 days', value: formatNumber(weekTss), unit: 'TSS' },
+    ...(daysLeft > 0 ? [{ label: weekLabel, value: formatNumber(weekTss), unit: 'TSS' }] : []),
   ];
 }
 

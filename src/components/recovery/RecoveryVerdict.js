@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
-import { BANDS, describeRecovery } from './recoveryText';
+import { BANDS, describeAdvice, describeRecovery } from './recoveryText';
 import { ScoreRing } from './ScoreRing';
 
 /** The score ring beside the band and its reason, or above them with large text. */
 export function RecoveryVerdict({ recovery, showsAdvice = false }) {
   const isTextLarge = useIsTextLarge();
-  const { label, color, advice } = BANDS[recovery.band];
+  const { label, color } = BANDS[recovery.band];
+  const advice = describeAdvice(recovery);
   const reason = describeRecovery(recovery);
   return (
     <View style={isTextLarge ? styles.column : styles.row}>

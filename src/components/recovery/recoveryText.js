@@ -44,11 +44,25 @@ function joinFindings(findings) {
   return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
 }
 
+function listInputNames({ inputs }) {
+  return Object.keys(inputs).filter((name) => inputs[name]);
+}
+
+/** Returns the advice that follows the reason. It concedes the poor findings that a ready day's reason names. */
+export function describeAdvice(recovery) {
+  const findings = listInputNames(recovery).map((name) => getFinding(recovery, name));
+  const goodCount = findings.filter(({ isGood }) => isGood).length;
+  const namesPoorFinding = goodCount < Math.min(FINDING_COUNT, findings.length);
+  return recovery.band === 'ready' && namesPoorFinding
+    ? 'You can still go hard.'
+    : BANDS[recovery.band].advice;
+}
+
 /** Returns the reason for the band: its poor inputs, unless two good ones have made it ready. */
 export function describeRecovery(recovery) {
-  const { band, inputs } = recovery;
+  const { band } = recovery;
   if (band === 'unknown') return 'A score needs sleep, an HRV baseline or an activity.';
-  const names = Object.keys(inputs).filter((name) => inputs[name]);
+  const names = listInputNames(recovery);
   const findings = names.map((name) => getFinding(recovery, name));
   if (names.length === 1) return `${SOLE_INPUT_PREFIXES[names[0]]}: ${findings[0].text}.`;
 

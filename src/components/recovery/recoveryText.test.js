@@ -1,5 +1,5 @@
 import { computeRecovery } from '../../metrics/recovery';
-import { describeRecovery } from './recoveryText';
+import { describeAdvice, describeRecovery } from './recoveryText';
 
 function buildRecovery(hrvMs, sleepMin, tsb) {
   const hrvBaseline = { meanMs: hrvMs === null ? null : 60 };
@@ -16,4 +16,13 @@ test.each([
   [null, null, null, 'A score needs sleep, an HRV baseline or an activity.'],
 ])('HRV %s of 60, sleep %s and TSB %s read "%s"', (hrvMs, sleepMin, tsb, expectedText) => {
   expect(describeRecovery(buildRecovery(hrvMs, sleepMin, tsb))).toBe(expectedText);
+});
+
+test.each([
+  [64, 450, -14, 'A good day to go hard.'],
+  [56, 415, 10, 'You can still go hard.'],
+  [null, 400, null, 'You can still go hard.'],
+  [52, 300, 10, 'Steady work suits today.'],
+])('HRV %s of 60, sleep %s and TSB %s advise "%s"', (hrvMs, sleepMin, tsb, expectedText) => {
+  expect(describeAdvice(buildRecovery(hrvMs, sleepMin, tsb))).toBe(expectedText);
 });

@@ -6,7 +6,7 @@ function describeOvertraining({ startOfDay: { ctl, atl }, historyDayCount }) {
   const ratioText = `Your fatigue is ${formatNumber(atl / ctl, 1)} times your fitness.`;
   return historyDayCount < CTL_DAY_COUNT
     ? `${ratioText} Fitness is still calibrating (${historyDayCount} of ${CTL_DAY_COUNT} days), so this may overstate it.`
-    : `${ratioText} Ease off for a few days.`;
+    : `${ratioText} Do no more than each day’s workout until your fitness catches up.`;
 }
 
 export function LoadWarnings({ load }) {

@@ -14,21 +14,25 @@ import { WorkoutCard } from './WorkoutCard';
 
 /** The cards for the data of useToday. Recovery and the workout appear once there is an input for them. */
 export function TodayCards({ today, healthStatus }) {
-  const { date, recovery, workout, load, raceName, unratedActivities } = today;
+  const { date, recovery, workout, load, raceName, isTaper, unratedActivities } = today;
   const navigation = useNavigation();
   const units = useUnits();
   const hasRecoveryInput = recovery.score !== null || recovery.hrvMs !== null;
   const isRaceDay = raceName !== null;
+  // The band's advice would contradict a race, a load warning or a finished workout.
+  const showsAdvice = !isRaceDay && !isTaper && load.warnings.length === 0 && !workout.isDone;
   const openCheckIn = () => navigation.navigate('CheckIn');
   return (
     <>
-      {isRaceDay && <RaceDayCard raceName={raceName} onOpen={() => navigation.navigate('Race')} />}
+      {isRaceDay && (
+        <RaceDayCard raceName={raceName} workout={workout} onOpen={() => navigation.navigate('Race')} />
+      )}
       {hasRecoveryInput && (
         <RecoveryCard
           date={date}
           recovery={recovery}
           healthStatus={healthStatus}
-          showsAdvice={!isRaceDay && !workout.isDone}
+          showsAdvice={showsAdvice}
           onOpen={() => navigation.navigate('Recovery')}
           onCheckIn={openCheckIn}
         />

@@ -27,7 +27,8 @@ export async function updateRecommendation(transaction, today, profile) {
   const threshold = findThresholdForDate(await listThresholds(transaction), today);
   const [{ band }] = await listWellnessDays(transaction, today, today);
   const sport = selectSport(activities, profile.sports);
-  const plannedDay = (await readRacePlan(transaction, today))?.days[0];
+  const racePlan = await readRacePlan(transaction, today);
+  const plannedDay = racePlan?.days[0];
 
   const workout = recommendWorkout({
     band,
@@ -36,6 +37,7 @@ export async function updateRecommendation(transaction, today, profile) {
     scale: selectScale(activities, threshold, sport),
     loadCapTss: computeLoadCap(capDates.map((date) => loadsByDate.get(date)?.tss ?? startingDailyTss)),
     taperTss: plannedDay?.isTaper ? plannedDay.tss : null,
+    isRaceEve: racePlan?.daysLeft === 1,
   });
   await replaceRecommendation(transaction, { date: today, ...workout });
 }

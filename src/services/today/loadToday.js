@@ -34,7 +34,7 @@ async function readRecovery(connection, date, tsb) {
 }
 
 /**
- * Resolves `{ date, recovery, workout, load, raceName, unratedActivities }`, or null without a profile.
+ * Resolves `{ date, recovery, workout, load, raceName, isTaper, unratedActivities }`, or null without a profile.
  * `date` is that of the derived data, so the parts agree between midnight and the next update.
  * `raceName` is null except on race day.
  */
@@ -49,6 +49,8 @@ export function loadToday({ database }) {
     const recovery = await readRecovery(connection, date, load.hasActivities ? load.startOfDay.tsb : null);
     const race = await readRacePlan(connection, date);
     const raceName = race?.date === date ? race.name : null;
-    return { date, recovery, workout, load, raceName, unratedActivities: activities.filter(isUnrated) };
+    const isTaper = race?.days[0]?.isTaper ?? false;
+    const unratedActivities = activities.filter(isUnrated);
+    return { date, recovery, workout, load, raceName, isTaper, unratedActivities };
   });
 }
