@@ -1,4 +1,4 @@
-import { openActivity, swipeLeft } from './support/activitySteps';
+import { openActivity, scrollToActivity, swipeLeft } from './support/activitySteps';
 import { expect, test } from './support/fixtures';
 
 const RIDE = { avgPowerW: 250 };
@@ -70,11 +70,6 @@ test('scrolling reaches the earliest activity while few rows are rendered', asyn
     startAt: new Date(2027, 0, 11 - dayIndex, 10).toISOString(),
   }));
   await openList(app, ...rides);
-  await expect(async () => {
-    await page
-      .getByTestId('activity-list')
-      .evaluate((list) => list.scrollTo({ y: list.scrollHeight, animated: false }));
-    await expect(app.getByLabel(/^Morning ride, Wednesday 18 March/)).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  await scrollToActivity(app, page, /^Morning ride, Wednesday 18 March/);
   expect(await app.getByLabel(/^Morning ride/).count()).toBeLessThan(80);
 });

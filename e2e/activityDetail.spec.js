@@ -1,17 +1,17 @@
 import { buildLaps, buildRecording } from '../test/buildRecording';
+import { openActivity } from './support/activitySteps';
 import { expect, test } from './support/fixtures';
-import { openLatestActivity } from './support/openLatestActivity';
 
-async function openActivity({ app, page }, activity, athlete) {
+async function addAndOpenActivity(app, activity, athlete) {
   await app.openOnboarded(athlete);
   await app.addActivities(activity);
-  await openLatestActivity({ app, page });
+  await openActivity(app);
 }
 
-test('a tap on the timeline reads every channel at that moment', async ({ app, page }) => {
+test('a tap on the timeline reads every channel at that moment', async ({ app }) => {
   const inFirstQuarter = (first, later) => (second) => (second < 900 ? first : later);
   const columns = { powerW: inFirstQuarter(150, 250), hr: inFirstQuarter(120, 160), speedMps: 10, altM: 300 };
-  await openActivity({ app, page }, buildRecording(columns));
+  await addAndOpenActivity(app, buildRecording(columns));
   const timeline = app.getByLabel(/^Timeline/);
   await timeline.tap({ position: { x: 30, y: 40 } });
   await expect(timeline).toHaveAttribute(
@@ -20,26 +20,20 @@ test('a tap on the timeline reads every channel at that moment', async ({ app, p
   );
 });
 
-test('a steady hour shows its work and decoupling', async ({ app, page }) => {
-  await openActivity(
-    { app, page },
-    buildRecording({ powerW: 200, hr: (second) => (second < 1800 ? 144 : 150) }),
-  );
+test('a steady hour shows its work and decoupling', async ({ app }) => {
+  await addAndOpenActivity(app, buildRecording({ powerW: 200, hr: (second) => (second < 1800 ? 144 : 150) }));
   await expect(app.getByLabel('Work: 720 kJ')).toBeVisible();
   await expect(app.getByLabel('Decoupling: 4.0 %')).toBeVisible();
 });
 
-test('a manual entry has no timeline, laps, decoupling or power curve', async ({ app, page }) => {
-  await openActivity({ app, page }, { avgPowerW: 250 });
+test('a manual entry has no timeline, laps, decoupling or power curve', async ({ app }) => {
+  await addAndOpenActivity(app, { avgPowerW: 250 });
   await expect(app.getByText('Added by hand')).toBeVisible();
   await expect(app.getByText(/^(Timeline|Laps|Decoupling|Power curve)$/)).toHaveCount(0);
 });
 
-test('the last of 300 laps can be reached', async ({ app, page }) => {
-  await openActivity(
-    { app, page },
-    buildRecording({ powerW: 200 }, { laps: buildLaps(300, { movingSec: 12 }) }),
-  );
+test('the last of 300 laps can be reached', async ({ app }) => {
+  await addAndOpenActivity(app, buildRecording({ powerW: 200 }, { laps: buildLaps(300, { movingSec: 12 }) }));
   await app.tapButton('Show all 300 laps');
   await expect(async () => {
     await app
@@ -51,7 +45,7 @@ test('the last of 300 laps can be reached', async ({ app, page }) => {
 });
 
 test('setting the missing FTP brings the power zones', async ({ app, page }) => {
-  await openActivity({ app, page }, buildRecording({ powerW: 200 }), { threshold: { ftpW: null } });
+  await addAndOpenActivity(app, buildRecording({ powerW: 200 }), { threshold: { ftpW: null } });
   await app.tapButton('Set FTP');
   await page.getByRole('textbox', { name: /^(Cycling )?FTP/ }).fill('250');
   await app.tapButton(/^Save/);
@@ -59,14 +53,14 @@ test('setting the missing FTP brings the power zones', async ({ app, page }) => 
 });
 
 test('rating the effort gives an unrated activity its TSS', async ({ app, page }) => {
-  await openActivity({ app, page }, buildRecording({ speedMps: 8 }));
+  await addAndOpenActivity(app, buildRecording({ speedMps: 8 }));
   await app.tapButton('Rate your effort');
   await page.getByRole('radio', { name: /^7 of 10/ }).tap();
   await expect(app.getByLabel('TSS · from effort: 49.0')).toBeVisible();
 });
 
-test('an activity that is replaced while open says so', async ({ app, page }) => {
-  await openActivity({ app, page }, buildRecording({ hr: 140 }));
+test('an activity that is replaced while open says so', async ({ app }) => {
+  await addAndOpenActivity(app, buildRecording({ hr: 140 }));
   await app.addActivities(buildRecording({ powerW: 200 }, { externalKey: 'head-unit' }));
   await expect(app.getByText('This activity is no longer here')).toBeVisible();
 });

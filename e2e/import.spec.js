@@ -46,7 +46,7 @@ test('acceptance check 5: the same file again gives 1 duplicate and 0 imported',
   await importHourRide(page, app);
   await app.tapButton('Back');
   await importFiles(page, app, HOUR_RIDE);
-  await expect(app.getByLabel('Duplicates: 1')).toBeVisible();
+  await expect(app.getByLabel('Duplicate: 1')).toBeVisible();
   await expect(app.getByLabel('Imported: 0')).toBeVisible();
 });
 
@@ -93,6 +93,6 @@ test('an export that a reload interrupts is reported, and can be completed', asy
   await expect(app.getByText('Your import was interrupted')).toBeVisible();
   await pickFiles(page, () => app.tapButton('Choose files'), exportFile);
   await expect(app.getByText('Import finished')).toBeVisible({ timeout: 90_000 });
-  await expect(app.getByLabel(/^Duplicates: [1-9]/)).toBeVisible();
+  await expect(app.getByLabel(/^Duplicates?: [1-9]/)).toBeVisible();
   await expect(app.getByLabel('Failed: 0')).toBeVisible();
 });

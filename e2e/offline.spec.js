@@ -59,7 +59,7 @@ async function importRideTwice(app, page) {
   await expect(app.getByText('Power zones')).toBeVisible();
   await app.tapButton('Back');
   await importFiles(page, app, { ...RIDE_FILE, 'route.gpx': GPX_TEXT });
-  await expect(app.getByLabel('Duplicates: 1')).toBeVisible();
+  await expect(app.getByLabel('Duplicate: 1')).toBeVisible();
   await expect(app.getByText('Not a FIT file')).toBeVisible();
   await app.tapButton('Done');
 }

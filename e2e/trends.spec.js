@@ -1,7 +1,8 @@
 import { buildTestStream } from '../test/builders';
 import { buildPointSample, buildSleepSample, getLocalInstant } from '../test/health/syncFixtures';
+import { dragFinger } from './support/dragFinger';
 import { expect, test } from './support/fixtures';
-import { dragFinger, getChart, planRace, selectOption } from './support/trends';
+import { getChart, planRace, selectOption } from './support/trends';
 
 // Today is Tuesday 12 January 2027, so the default range of 3 months starts on Wednesday 14 October.
 const RANGE_START_OFFSET = -90;

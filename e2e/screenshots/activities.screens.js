@@ -3,6 +3,7 @@ import {
   openActivity,
   openEditForm,
   openManualForm,
+  scrollToActivity,
   shareCardImage,
   swipeLeft,
 } from '../support/activitySteps';
@@ -10,6 +11,15 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 const UNRATED_WORKOUT = { sport: 'other', movingSec: 2700, startAt: new Date(2027, 0, 12, 6).toISOString() };
+
+/** Returns activity `index` of 1,500, counted back over five years. */
+function buildPastActivity(index) {
+  const startAt = new Date(2027, 0, 11 - Math.floor(index * 1.211), 9).toISOString();
+  const movingSec = 2400 + ((index * 1373) % 4000);
+  return index % 2 === 0
+    ? { startAt, movingSec, sport: 'run', distanceM: movingSec * 3.2, avgHr: 140 + (index % 15) }
+    : { startAt, movingSec, distanceM: movingSec * 8.4, avgPowerW: 180 + (index % 45) };
+}
 
 test('activity list', async ({ app, page }) => {
   await app.openSampleAthlete({ dayCount: 14 });
@@ -52,6 +62,29 @@ test('manual entry', async ({ app, page }) => {
   await captureScreen(page, 'activity-form-filled');
   await app.tapButton('Save');
   await captureScreen(page, 'activity-form-match');
+});
+
+test('five years of activities', async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.addActivities(...Array.from({ length: 1500 }, (_, index) => buildPastActivity(index)));
+  await app.openTab('Activities');
+  await scrollToActivity(app, page, /^Morning ride, Saturday 22 January/);
+  await captureScreen(page, 'activities-five-years');
+  await app.openTab('Trends');
+  await app.getByText('Fitness and form').waitFor();
+  await captureScreen(page, 'trends-five-years');
+});
+
+test('saving an activity', async ({ app, page }) => {
+  await app.openOnboarded();
+  await openManualForm(app);
+  await app.fillFields({ 'Duration, hours': '1', 'Average power': '215' });
+  await app.setDatabaseState('slow');
+  await app.tapButton('Save');
+  await captureScreen(page, 'activity-form-saving');
+  await app.setDatabaseState('failing');
+  await app.getByText(/^Couldn’t save/).waitFor();
+  await captureScreen(page, 'activity-form-save-failed');
 });
 
 test('share cards', async ({ app, page }) => {

@@ -1,7 +1,7 @@
 import { buildLaps, buildRecording } from '../../test/buildRecording';
+import { openActivity } from '../support/activitySteps';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openLatestActivity } from '../support/openLatestActivity';
 
 const getPower = (second) => Math.round(205 + 45 * Math.sin(second / 170) + 18 * Math.sin(second / 11));
 const getHr = (second) => Math.round(146 + 12 * Math.sin((second - 40) / 170));
@@ -42,7 +42,7 @@ const SCENES = {
 test('activity detail of each sport', async ({ app, page }) => {
   await app.openSampleAthlete();
   for (const sport of ['ride', 'run', 'swim']) {
-    await openLatestActivity({ app, page }, new RegExp(`^\\w+ ${sport}`));
+    await openActivity(app, new RegExp(`^\\w+ ${sport}`));
     await captureScreen(page, `detail-${sport}`);
     await app.tapButton('Back');
   }
@@ -52,7 +52,7 @@ for (const [name, { activity, ...athlete }] of Object.entries(SCENES)) {
   test(`activity detail: ${name}`, async ({ app, page }) => {
     await app.openOnboarded(athlete);
     await app.addActivities(activity);
-    await openLatestActivity({ app, page });
+    await openActivity(app);
     await captureScreen(page, `detail-${name}`);
   });
 }
@@ -62,7 +62,7 @@ test('activity detail: all laps, then replaced by a richer recording', async ({ 
   await app.addActivities(
     buildRecording({ hr: getHr }, { laps: buildLaps(240, { movingSec: 15, distanceM: 120 }) }),
   );
-  await openLatestActivity({ app, page });
+  await openActivity(app);
   await app.tapButton('Show all 240 laps');
   await captureScreen(page, 'detail-laps');
   await app.tapButton('Back');

@@ -1,7 +1,7 @@
 import { buildRecording } from '../../test/buildRecording';
+import { openActivity } from '../support/activitySteps';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openLatestActivity } from '../support/openLatestActivity';
 
 /** Returns a power column that falls from `peakW` towards `steadyW`. */
 const createFadingPower = (peakW, steadyW) => (second) =>
@@ -18,7 +18,7 @@ test('new bests and the best efforts in Trends', async ({ app, page }) => {
     buildRun(3.9, { date: '2027-01-03' }),
     buildRecording({ powerW: createFadingPower(820, 262) }),
   );
-  await openLatestActivity({ app, page });
+  await openActivity(app);
   await captureScreen(page, 'detail-new-bests');
   await app.tapButton('Back');
   await app.openTab('Trends');

@@ -1,9 +1,10 @@
 // Steps on the Activities tab that browser tests and screenshot scenes share.
 import { readFile } from 'node:fs/promises';
+import { dragFinger } from './dragFinger';
+import { expect } from './fixtures';
 
-const SWIPE_STEP_COUNT = 8;
-const SWIPE_STEP_PX = 20;
-const SWIPE_HOLD_MS = 150;
+const ANY_ROW_NAME = /^\w+ (ride|run|swim|workout), /;
+const SWIPE_OFFSET = [-160, 0];
 
 export async function openManualForm(app) {
   await app.openTab('Activities');
@@ -11,10 +12,12 @@ export async function openManualForm(app) {
   await app.tapButton(/^Add manually/);
 }
 
-/** Opens the detail screen of the first row whose label matches `rowName`. */
-export async function openActivity(app, rowName) {
+/** Opens the detail screen of the latest activity whose row matches `rowName`, and waits for all of its cards. */
+export async function openActivity(app, rowName = ANY_ROW_NAME) {
   await app.openTab('Activities');
   await app.getByLabel(rowName).first().tap();
+  await expect(app.getByLabel('More actions')).toBeVisible();
+  await expect(app.getByLabel('Loading')).toHaveCount(0);
 }
 
 export async function openEditForm(app, rowName) {
@@ -23,20 +26,18 @@ export async function openEditForm(app, rowName) {
   await app.tapButton('Edit');
 }
 
-/** Drags a finger from the centre of `locator` to the left. */
-export async function swipeLeft(page, locator) {
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  for (let stepIndex = 0; stepIndex <= SWIPE_STEP_COUNT; stepIndex += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: stepIndex === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width / 2 - stepIndex * SWIPE_STEP_PX, y: y + height / 2 }],
-    });
-  }
-  // Chromium treats a release in motion as a fling, and suppresses the tap that follows it.
-  await page.waitForTimeout(SWIPE_HOLD_MS);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+/** Scrolls to the end of the list, which grows as it renders, until the row `rowName` is visible. */
+export async function scrollToActivity(app, page, rowName) {
+  await expect(async () => {
+    await page
+      .getByTestId('activity-list')
+      .evaluate((list) => list.scrollTo({ y: list.scrollHeight, animated: false }));
+    await expect(app.getByLabel(rowName)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+}
+
+export function swipeLeft(page, locator) {
+  return dragFinger(page, locator, SWIPE_OFFSET);
 }
 
 /** Taps Share and resolves `{ fileName, bytes }` of the file that the share sheet's stand-in received. */

@@ -7,7 +7,7 @@ import { ScrollContent } from '../components/layout/ScrollContent';
 import { StackHeader } from '../components/layout/StackHeader';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { TextCard } from '../components/settings/TextCard';
+import { TextCard } from '../components/TextCard';
 import { GLOSSARY } from '../constants/glossary';
 import { useOverlay } from '../hooks/useOverlay';
 import { SPACING } from '../theme/layout';

@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildLaps, buildRecording } from '../../test/buildRecording';
 import { readTable } from '../../test/createTestContext';
+import { pressButton } from '../../test/formActions';
 import { renderActivityDetail } from '../../test/renderActivityDetail';
 
 const RIDE_COLUMNS = { powerW: 200, hr: 140, speedMps: 8, altM: 100 };
 const buildRide = (options) => buildRecording(RIDE_COLUMNS, options);
 const buildRun = (options) => buildRecording({ speedMps: 4, hr: 153 }, { sport: 'run', ...options });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function expectLabels(...labels) {
   for (const label of labels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('timeline', () => {
 
   test('a ride over two hours explains its averaged lines', async () => {
     await renderActivityDetail([buildRide({ movingSec: 7201 })]);
-    expect(screen.getByText(/Solid: 3-minute average/)).toBeOnTheScreen();
+    expect(screen.getByText(/Solid lines show the 3-minute average/)).toBeOnTheScreen();
   });
 
   test('a stop has no pace', async () => {
@@ -91,7 +91,7 @@ describe('zones', () => {
     ['no FTP', buildRide(), /^Power zones need your FTP/],
     ['no sensor', buildRecording({ powerW: 200 }), 'No heart rate was recorded for this activity.'],
     ['no run FTP', buildRecording({ powerW: 300 }, { sport: 'run' }), /its zones need a run FTP/],
-    ['a manual entry', { avgPowerW: 200, rpe: 5 }, /by hand, so it has no power recording/],
+    ['a manual entry', { avgPowerW: 200, rpe: 5 }, /by hand, so it has no recording/],
     ['an average only', { source: 'health', externalKey: 'a', avgHr: 140 }, /average heart rate only/],
   ])('%s is given as the reason for a missing chart', async (_, activity, expectedText) => {
     await renderActivityDetail([activity], { threshold: { ftpW: null } });

@@ -76,14 +76,14 @@ test('a running import shows the current and the waiting file', async () => {
   expect(screen.getByLabelText('a.fit, Reading…')).toBeOnTheScreen();
   expect(screen.getByLabelText('b.fit, Waiting')).toBeOnTheScreen();
   releaseHash();
-  await screen.findByText('Import finished', {});
+  await screen.findByText('Import finished');
 });
 
 test('Stop ends the import after the current file', async () => {
   const releaseHash = await startHeldImport();
   await pressButton('Stop');
   releaseHash();
-  expect(await screen.findByText('Import stopped', {})).toBeOnTheScreen();
+  expect(await screen.findByText('Import stopped')).toBeOnTheScreen();
   expect(screen.getByLabelText('Imported: 1')).toBeOnTheScreen();
 });
 
@@ -92,7 +92,7 @@ test('Back during an import asks, then stops it and leaves', async () => {
   await pressButton('Back');
   await pressButton('Stop and leave');
   releaseHash();
-  expect(await screen.findByText('Morning ride', {})).toBeOnTheScreen();
+  expect(await screen.findByText('Morning ride')).toBeOnTheScreen();
   expect(await readTable(context, 'Activity')).toHaveLength(1);
 });
 
@@ -100,9 +100,9 @@ test('a file opened during an import joins it', async () => {
   const releaseHash = await startHeldImport();
   const [{ uri }] = writePickedFiles(context, { 'opened.fit': buildRideFile(7) });
   await act(async () => context.incomingUrls.openUrl(pathToFileURL(uri).href));
-  await screen.findByText('Importing 1 of 3', {});
+  await screen.findByText('Importing 1 of 3');
   releaseHash();
-  expect(await screen.findByLabelText('Imported: 3', {})).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Imported: 3')).toBeOnTheScreen();
 });
 
 test('a database failure is reported as a storage problem', async () => {
@@ -132,7 +132,7 @@ describe('when the rides record an FTP of 220 W', () => {
   test('accepting the offer adds the selected thresholds', async () => {
     await userEvent.press(screen.getByRole('checkbox', { name: /The FTP you entered/ }));
     await pressButton('Add 1 threshold');
-    await screen.findByText('1 threshold added', {});
+    await screen.findByText('1 threshold added');
     expect(await readFtpValues()).toEqual([250, 220]);
   });
 });

@@ -10,7 +10,7 @@ import { useActivityDetail } from '../hooks/useActivityDetail';
 import { useUnits } from '../hooks/useProfile';
 import { GUTTER } from '../theme/layout';
 
-const FIRST_PAGE_ROW_COUNT = 24;
+const FIRST_PAGE_ROW_COUNT = 28;
 
 function LapList({ laps, activity }) {
   const columns = listLapColumns(laps, activity.sport, useUnits());

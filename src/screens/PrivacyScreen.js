@@ -2,7 +2,7 @@ import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/layout/Screen';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { StackHeader } from '../components/layout/StackHeader';
-import { TextCard } from '../components/settings/TextCard';
+import { TextCard } from '../components/TextCard';
 import { PRIVACY_POLICY } from '../constants/privacyPolicy';
 
 export function PrivacyScreen({ navigation }) {

@@ -14,3 +14,9 @@ export function formatWeekTitle(weekStartDate, today) {
   const isCurrentYear = end.getFullYear() === getStartOfDate(today).getFullYear();
   return `${start.getDate()}–${format(end, isCurrentYear ? 'd MMMM' : 'd MMMM yyyy')}`;
 }
+
+/** Names a week where formatWeekTitle is too long: "This week" or "Week of 4 Jan". */
+export function formatWeekLabel(weekStartDate, today) {
+  if (weekStartDate === getWeekStartDate(today)) return 'This week';
+  return `Week of ${formatDate(weekStartDate, 'dayMonth')}`;
+}

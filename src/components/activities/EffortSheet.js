@@ -1,4 +1,4 @@
-import { formatHoursAndMinutes } from '../../utils/formatNumbers';
+import { formatActivityTitle } from '../../utils/formatDates';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { SheetIntro } from '../overlay/SheetIntro';
@@ -10,7 +10,7 @@ export function EffortSheet({ activity, onClose }) {
     <>
       <SheetIntro
         title="How hard was it?"
-        message={`Rate these ${formatHoursAndMinutes(activity.movingSec)} as a whole, so they count towards your training load.`}
+        message={`Rate your ${formatActivityTitle(activity).toLowerCase()} as a whole, and it will count towards your training load.`}
       />
       <EffortScale value={activity.rpe} onSelect={onClose} />
       <AppText variant="caption" color="onSurfaceTertiary" align="center">

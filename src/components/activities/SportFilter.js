@@ -1,34 +1,27 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ALL_SPORTS, SPORTS, TRAINING_SPORTS } from '../../constants/sports';
-import { GUTTER, SPACING } from '../../theme/layout';
-import { Chip } from '../Chip';
+import { SPACING } from '../../theme/layout';
+import { ChipFilter } from '../ChipFilter';
+
+const OPTIONS = ALL_SPORTS.map((sport) => ({
+  value: sport,
+  label: SPORTS[sport].label,
+  icon: TRAINING_SPORTS.includes(sport) ? sport : undefined,
+}));
 
 /** `value` is a sport, or null for all of them. */
 export function SportFilter({ value, onChange }) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Filter by sport"
-      showsHorizontalScrollIndicator={false}
+    <ChipFilter
+      label="Filter by sport"
+      options={OPTIONS}
+      value={value}
       style={styles.filter}
-      contentContainerStyle={styles.content}
-    >
-      <Chip label="All" isSelected={value === null} onPress={() => onChange(null)} />
-      {ALL_SPORTS.map((sport) => (
-        <Chip
-          key={sport}
-          label={SPORTS[sport].label}
-          icon={TRAINING_SPORTS.includes(sport) ? sport : undefined}
-          isSelected={value === sport}
-          onPress={() => onChange(sport)}
-        />
-      ))}
-    </ScrollView>
+      onChange={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  filter: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 6, paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  filter: { marginBottom: SPACING.sm },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useActivityStream } from '../../hooks/useActivityDetail';
 import { useActivityEfforts } from '../../hooks/useBestEfforts';
 import { ActivityEffortCards } from '../bestEfforts/ActivityEffortCards';
-import { NewBestsCard } from '../bestEfforts/NewBestsCard';
 import { QueryContent } from '../QueryContent';
 import { ActivityHeading } from './ActivityHeading';
 import { ActivitySource } from './ActivitySource';
@@ -10,18 +9,12 @@ import { LapsCard } from './LapsCard';
 import { NotesCard } from './NotesCard';
 import { StreamChartCard } from './StreamChartCard';
 import { SummaryCard } from './SummaryCard';
-import { ZonesCard } from './ZonesCard';
+import { ZoneCards } from './ZoneCards';
 
-const CHART_SKELETON_HEIGHTS = [480];
+const CHART_SKELETON_HEIGHTS = [560];
 const EFFORT_SKELETON_HEIGHTS = [300];
 
-/** A chart comes before the reason for a missing one. A swim is not expected to have power. */
-function listZoneKinds({ activity, zoneSec }) {
-  if (activity.sport === 'swim') return ['hr'];
-  return zoneSec.hr && !zoneSec.power ? ['hr', 'power'] : ['power', 'hr'];
-}
-
-/** The cards of one activity. `detail` shows at once; the stream and the best efforts load after it. */
+/** The cards of one activity. Those of `detail` come first, so the slower stream and best efforts move none. */
 export function ActivityDetailContent({ detail, onEdit, onRateEffort }) {
   const { activity, threshold, hasStream, laps } = detail;
   const navigation = useNavigation();
@@ -41,15 +34,12 @@ export function ActivityDetailContent({ detail, onEdit, onRateEffort }) {
         onRateEffort={onRateEffort}
       />
       {Boolean(activity.notes) && <NotesCard notes={activity.notes} />}
-      {effortsQuery.data && <NewBestsCard efforts={effortsQuery.data} sport={activity.sport} />}
+      <ZoneCards detail={detail} remedyHandlers={remedyHandlers} />
       {hasStream && (
         <QueryContent query={streamQuery} skeletonHeights={CHART_SKELETON_HEIGHTS}>
           {(analysis) => analysis && <StreamChartCard stream={analysis.stream} sport={activity.sport} />}
         </QueryContent>
       )}
-      {listZoneKinds(detail).map((kind) => (
-        <ZonesCard key={kind} kind={kind} detail={detail} remedyHandlers={remedyHandlers} />
-      ))}
       {hasStream && (
         <QueryContent query={effortsQuery} skeletonHeights={EFFORT_SKELETON_HEIGHTS}>
           {(efforts) => <ActivityEffortCards efforts={efforts} sport={activity.sport} />}

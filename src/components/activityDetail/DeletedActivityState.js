@@ -8,7 +8,7 @@ export function DeletedActivityState() {
     <EmptyState
       icon="trash-outline"
       title="This activity is no longer here"
-      message="It was deleted, or replaced by a fuller recording of the same training."
+      message="It was deleted, or replaced by a richer recording of the same training."
     >
       <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
     </EmptyState>

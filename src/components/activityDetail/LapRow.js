@@ -53,8 +53,8 @@ export function LapRow({ lap, columns }) {
 }
 
 const createStyles = (colors) => ({
-  header: { flexDirection: 'row', paddingBottom: SPACING.sm },
-  row: { flexDirection: 'row', paddingVertical: SPACING.sm, borderTopWidth: 1, borderColor: colors.outline },
-  number: { width: SPACING.xxl },
+  header: { flexDirection: 'row', paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', paddingVertical: 5, borderTopWidth: 1, borderColor: colors.outline },
+  number: { width: 26 },
   cell: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export function StreamChartCard({ stream, sport }) {
       <StreamChart channels={channels} />
       {channels.some(({ isSmoothed }) => isSmoothed) && (
         <AppText variant="caption" color="onSurfaceTertiary">
-          {`Faint: every peak. Solid: ${SMOOTHING_WINDOW_MIN}-minute average.`}
+          {`Solid lines show the ${SMOOTHING_WINDOW_MIN}-minute average, and faint lines every peak.`}
         </AppText>
       )}
     </Card>

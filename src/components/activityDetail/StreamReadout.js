@@ -3,9 +3,11 @@ import { SPACING } from '../../theme/layout';
 import { formatDuration } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { CardHeader } from '../CardHeader';
+import { estimateLabelWidth } from '../charts/ticks';
 import { Figure } from '../Figure';
 
-const MIN_CELL_WIDTH = 60;
+// The width of a value without its unit, at the default text size.
+const VALUE_WIDTH = 46;
 
 /** The value of each of `channels` at the sample `index`, in cells that keep their size during a drag. */
 export function StreamReadout({ channels, index }) {
@@ -14,8 +16,12 @@ export function StreamReadout({ channels, index }) {
     <>
       <CardHeader icon="analytics-outline" title="Timeline" detail={`At ${formatDuration(index)} moving`} />
       <View style={styles.cells}>
-        {channels.map(({ name, color, measureSample }) => (
-          <View key={name} accessible style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}>
+        {channels.map(({ name, unit, color, measureSample }) => (
+          <View
+            key={name}
+            accessible
+            style={[styles.cell, { flexBasis: (VALUE_WIDTH + estimateLabelWidth(unit)) * fontScale }]}
+          >
             <Figure variant="figureSmall" color={color} numberOfLines={1} {...measureSample(index)} />
             <AppText variant="caption" color="onSurfaceTertiary">
               {name}

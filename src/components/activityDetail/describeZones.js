@@ -4,13 +4,13 @@ const SENSOR_NAMES = { power: 'power', hr: 'heart rate' };
 
 /** Returns `{ name, value, unit }` of the threshold that the zones of `kind` use. `value` can be null. */
 export function getZoneThreshold(kind, { activity, threshold }) {
-  if (kind === 'hr') return { name: 'Threshold HR', value: threshold.thresholdHr, unit: 'bpm' };
+  if (kind === 'hr') return { name: 'Threshold', value: threshold.thresholdHr, unit: 'bpm' };
   const name = activity.sport === 'run' ? 'Run FTP' : 'FTP';
   return { name, value: getSportFtp(threshold, activity.sport), unit: 'W' };
 }
 
 /**
- * Returns `{ message, remedy }`, which says why the activity of `detail` has no zones of `kind`.
+ * Returns `{ message, remedy }`, which says why the recorded activity of `detail` has no zones of `kind`.
  * `remedy` is `{ type, label }` or undefined; `type` is 'editActivity' or 'editThreshold'.
  */
 export function explainMissingZones(kind, detail) {
@@ -20,11 +20,6 @@ export function explainMissingZones(kind, detail) {
     return {
       message: `You switched off ${sensorName} for this activity.`,
       remedy: { type: 'editActivity', label: 'Edit activity' },
-    };
-  }
-  if (activity.source === 'manual') {
-    return {
-      message: `You added this activity by hand, so it has no ${sensorName} recording to divide into zones.`,
     };
   }
   if (!hasSamples[kind]) {

@@ -1,4 +1,4 @@
-// A "channel" is one charted column of a stream: `{ name, color, sampleCount, isSmoothed, panel }` and
+// A "channel" is one charted column of a stream: `{ name, unit, color, sampleCount, isSmoothed, panel }` and
 // `measureSample(index)`, which returns the recorded value as a measure.
 import { SEC_PER_HOUR, SEC_PER_MIN } from '../../constants/time';
 import { computePlottedPaces, excludeStop } from '../../metrics/pace';
@@ -6,6 +6,7 @@ import { computeRollingMean } from '../../metrics/rollingMean';
 import {
   formatDuration,
   formatNumber,
+  joinDetails,
   measureElevation,
   measurePaceOrSpeed,
 } from '../../utils/formatNumbers';
@@ -15,7 +16,7 @@ export const SMOOTHING_WINDOW_MIN = 3;
 
 const MAX_UNSMOOTHED_SEC = 2 * SEC_PER_HOUR;
 const FAINT_OPACITY = 0.3;
-const MAIN_PANEL_HEIGHT = 92;
+const MAIN_PANEL_HEIGHT = 88;
 const PANEL_HEIGHT = 66;
 const STROKE_WIDTH = 1.4;
 const POWER_STEPS_W = [25, 50, 100, 150, 200, 250, 300, 400, 500, 1000];
@@ -29,7 +30,7 @@ function convertColumn(column, { size }) {
   return size === 1 ? column : column.map((value) => (value === null ? null : value / size));
 }
 
-function describePower({ powerW }) {
+function buildPowerColumn({ powerW }) {
   return {
     name: 'Power',
     color: 'power',
@@ -41,7 +42,7 @@ function describePower({ powerW }) {
   };
 }
 
-function describeHeartRate({ hr }) {
+function buildHeartRateColumn({ hr }) {
   return {
     name: 'Heart rate',
     color: 'heartRate',
@@ -51,7 +52,7 @@ function describeHeartRate({ hr }) {
   };
 }
 
-function describePace({ speedMps }, sport, units) {
+function buildPaceColumn({ speedMps }, sport, units) {
   return {
     name: 'Pace',
     color: 'ctl',
@@ -62,7 +63,7 @@ function describePace({ speedMps }, sport, units) {
   };
 }
 
-function describeSpeed({ speedMps }, sport, units) {
+function buildSpeedColumn({ speedMps }, sport, units) {
   return {
     name: 'Speed',
     color: 'ctl',
@@ -73,7 +74,7 @@ function describeSpeed({ speedMps }, sport, units) {
   };
 }
 
-function describeElevation({ altM }, units) {
+function buildElevationColumn({ altM }, units) {
   return {
     name: 'Elevation',
     color: 'onSurfaceTertiary',
@@ -102,22 +103,29 @@ function buildSeries(column) {
 
 /** Lists the channels that `stream` has, with the one that matters most to `sport` first and tallest. */
 export function listStreamChannels(stream, sport, units) {
-  const power = stream.powerW && describePower(stream);
-  const heartRate = stream.hr && describeHeartRate(stream);
-  const elevation = stream.altM && sport !== 'swim' && describeElevation(stream, units);
+  const power = stream.powerW && buildPowerColumn(stream);
+  const heartRate = stream.hr && buildHeartRateColumn(stream);
+  const elevation = stream.altM && sport !== 'swim' && buildElevationColumn(stream, units);
   const columns = usesPace(sport)
-    ? [stream.speedMps && describePace(stream, sport, units), heartRate, power, elevation]
-    : [power, heartRate, stream.speedMps && describeSpeed(stream, sport, units), elevation];
-  return columns.filter(Boolean).map((column, channelIndex) => ({
-    name: column.name,
-    color: column.color,
-    sampleCount: column.values.length,
-    isSmoothed: shouldSmooth(column),
-    measureSample: column.measureSample,
-    panel: {
-      ...column.yAxis,
+    ? [stream.speedMps && buildPaceColumn(stream, sport, units), heartRate, power, elevation]
+    : [power, heartRate, stream.speedMps && buildSpeedColumn(stream, sport, units), elevation];
+  return columns.filter(Boolean).map((column, channelIndex) => {
+    const { name, color, values, yAxis, measureSample } = column;
+    const { unit } = measureSample(0);
+    const panel = {
+      ...yAxis,
+      title: { text: joinDetails(name, unit), color },
       height: channelIndex === 0 ? MAIN_PANEL_HEIGHT : PANEL_HEIGHT,
       series: buildSeries(column),
-    },
-  }));
+    };
+    return {
+      name,
+      unit,
+      color,
+      sampleCount: values.length,
+      isSmoothed: shouldSmooth(column),
+      measureSample,
+      panel,
+    };
+  });
 }

@@ -1,23 +1,12 @@
 import { useRangeEfforts } from '../../hooks/useBestEfforts';
 import { useProfile } from '../../hooks/useProfile';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { CardHeader } from '../CardHeader';
 import { QueryContent } from '../QueryContent';
+import { TextCard } from '../TextCard';
 import { BestTimesCard } from './BestTimesCard';
 import { PowerCurveCard } from './PowerCurveCard';
 
 const COLUMNS = { currentLabel: 'This range', referenceLabel: 'All time', isCurrentLinked: true };
 const SKELETON_HEIGHTS = [370];
-
-function EmptyEffortCard({ icon, title, message }) {
-  return (
-    <Card>
-      <CardHeader icon={icon} title={title} />
-      <AppText color="onSurfaceSecondary">{message}</AppText>
-    </Card>
-  );
-}
 
 /** The best efforts from `fromDate` to `toDate` against all time. Only the athlete's sports get an empty card. */
 export function BestEffortCards({ fromDate, toDate }) {
@@ -29,18 +18,20 @@ export function BestEffortCards({ fromDate, toDate }) {
         <>
           {powerCurves.length > 0 && <PowerCurveCard curves={powerCurves} columns={COLUMNS} />}
           {powerCurves.length === 0 && sports.includes('ride') && (
-            <EmptyEffortCard
+            <TextCard
               icon="flash-outline"
               title="Power curve"
-              message="Import a ride recorded with a power meter to see your best power from 5 seconds to 2 hours."
+              paragraphs={[
+                'Import a ride recorded with a power meter to see your best power from 5 seconds to 2 hours.',
+              ]}
             />
           )}
           {bestTimes.length > 0 && <BestTimesCard comparison={bestTimes} columns={COLUMNS} />}
           {bestTimes.length === 0 && sports.includes('run') && (
-            <EmptyEffortCard
+            <TextCard
               icon="stopwatch-outline"
               title="Best run times"
-              message="Import a recorded run to see your fastest times from 1 km to the marathon."
+              paragraphs={['Import a recorded run to see your fastest times from 1 km to the marathon.']}
             />
           )}
         </>

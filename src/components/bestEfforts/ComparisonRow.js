@@ -12,7 +12,7 @@ function useTargetStyle() {
 /** The titles above ComparisonRows. `columns` is `{ currentLabel, referenceLabel, isCurrentLinked }`. */
 export function ComparisonHeader({ title, columns, currentColor = 'onSurfaceTertiary' }) {
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, styles.header]}>
       <AppText variant="caption" color="onSurfaceTertiary" style={useTargetStyle()}>
         {title}
       </AppText>
@@ -66,6 +66,7 @@ export function ComparisonRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  header: { alignItems: 'flex-end' },
   targetColumn: { width: '27%' },
   targetLine: { width: '100%' },
   title: { flex: 1 },

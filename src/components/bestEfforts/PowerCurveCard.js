@@ -22,7 +22,7 @@ export function PowerCurveCard({ curves, columns }) {
 
   return (
     <Card>
-      <CardHeader icon="flash-outline" title="Power curve" detail={`${SPORTS[curve.sport].label} power`} />
+      <CardHeader icon="flash-outline" title="Power curve" detail={SPORTS[curve.sport].label} />
       <PowerCurveChart comparison={curve[measure]} measure={measure} columns={columns} />
       <View style={styles.controls}>
         {curves.length > 1 && (

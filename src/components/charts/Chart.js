@@ -14,7 +14,8 @@ import { computeChartHeight, computeChartLayout } from './layout';
  *   `defaultIndex`, or null without one.
  *
  * A panel is `{ height, series }`, and optionally:
- * - `title`, `formatTick(value)` and `isInverted` (low values on top);
+ * - `title`, a `{ text, color }` above the panel;
+ * - `formatTick(value)` and `isInverted` (low values on top);
  * - `includedValues`, which the y-axis must span;
  * - `tickSteps`, the ascending round intervals to choose from, or fixed `ticks`;
  * - `bands`, each `{ from, to, color, label, labelEdge }`. A missing bound is the edge of the panel.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/layout';
 import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../AppText';
-import { Y_AXIS_WIDTH } from './layout';
+import { TITLE_HEIGHT, Y_AXIS_WIDTH } from './layout';
 
 const LABEL_HEIGHT = TEXT_STYLES.axis.lineHeight;
 
@@ -22,7 +22,7 @@ export function ChartLabels({ layout }) {
     <View aria-hidden style={styles.overlay}>
       {panels.map((panel) => (
         <Fragment key={panel.top}>
-          {Boolean(panel.title) && <Label text={panel.title} left={SPACING.xs} top={panel.top} />}
+          {panel.title && <Label {...panel.title} left={0} top={panel.top - TITLE_HEIGHT} />}
           {panel.ticks.map(({ y, label }) => (
             <Label
               key={y}

@@ -7,17 +7,23 @@ import { buildBarShapes, buildSeriesShapes, computeBarWidth } from './shapes';
 import { estimateLabelWidth, listRoundTicks, removeOverlappingLabels } from './ticks';
 
 export const Y_AXIS_WIDTH = 36;
+export const TITLE_HEIGHT = 18;
 const X_AXIS_HEIGHT = 18;
-// Room above and below each panel for half a tick label.
+// Padding above and below each panel for half a tick label.
 const PANEL_PADDING = 9;
-// Room at both ends of a line for its stroke and dots.
+// Padding at both ends of a line for its stroke and dots.
 const LINE_INSET = 3;
 const MIN_TICK_SPACING = 22;
+const BUCKETS_PER_POINT = 0.75;
 
 const isBar = ({ type }) => type === 'bar';
 
+function computeOuterHeight({ height, title }) {
+  return height + 2 * PANEL_PADDING + (title ? TITLE_HEIGHT : 0);
+}
+
 export function computeChartHeight(panels) {
-  return sumValues(panels.map(({ height }) => height + 2 * PANEL_PADDING)) + X_AXIS_HEIGHT;
+  return sumValues(panels.map(computeOuterHeight)) + X_AXIS_HEIGHT;
 }
 
 function listBarTotals(barSeries) {
@@ -50,7 +56,10 @@ function layOutPanel(panel, top, { getX, plotWidth, barWidth }) {
   const barSeries = series.filter(isBar);
   const lineSeries = series
     .filter((item) => !isBar(item))
-    .map((item) => ({ ...item, indexes: selectPeakIndexes(item.values, Math.ceil(plotWidth * 0.75)) }));
+    .map((item) => ({
+      ...item,
+      indexes: selectPeakIndexes(item.values, Math.ceil(plotWidth * BUCKETS_PER_POINT)),
+    }));
   const drawnValues = [...listBarTotals(barSeries), ...lineSeries.flatMap(listDrawnValues)];
   const { domain, tickValues } = computeYAxis(panel, drawnValues);
   const yScale = scaleLinear(domain, isInverted ? [top, bottom] : [bottom, top]).clamp(true);
@@ -96,8 +105,8 @@ export function computeChartLayout(xAxis, panels, width) {
 
   let plotHeight = 0;
   const panelLayouts = panels.map((panel) => {
-    const top = plotHeight + PANEL_PADDING;
-    plotHeight += panel.height + 2 * PANEL_PADDING;
+    plotHeight += computeOuterHeight(panel);
+    const top = plotHeight - PANEL_PADDING - panel.height;
     return layOutPanel(panel, top, { getX, plotWidth, barWidth });
   });
   // With one value the scale maps everything to the centre, so only that value's tick applies.

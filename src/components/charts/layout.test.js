@@ -40,6 +40,11 @@ test('an inverted panel has its lowest value on top', () => {
   expect(yScale(240)).toBe(top);
 });
 
+test('a title moves its panel down by one line', () => {
+  const series = [{ values: [1, 2] }];
+  expect(layOutPanel({ series, title: { text: 'Power' } }).top - layOutPanel({ series }).top).toBe(18);
+});
+
 test('a null value breaks the line', () => {
   const [{ path }] = layOutPanel({ series: [{ values: [1, 2, null, 3, 4] }] }).shapes;
   expect(path.match(/M/g)).toHaveLength(2);

@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GUTTER, SPACING } from '../../theme/layout';
-import { Chip } from '../Chip';
+import { ChipFilter } from '../ChipFilter';
 import { RESULT_STATUSES } from './resultStatuses';
 
 const MIN_FILTERED_RESULT_COUNT = 8;
@@ -10,27 +10,16 @@ export function ImportResultFilter({ report, selectedStatus, onChange }) {
   const statuses = Object.keys(RESULT_STATUSES).filter((status) => report.counts[status] > 0);
   if (statuses.length < 2 || report.results.length < MIN_FILTERED_RESULT_COUNT) return null;
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Show results"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
-      {[null, ...statuses].map((status) => (
-        <Chip
-          key={status}
-          label={RESULT_STATUSES[status]?.countLabel ?? 'All'}
-          isSelected={status === selectedStatus}
-          onPress={() => onChange(status)}
-        />
-      ))}
-    </ScrollView>
+    <ChipFilter
+      label="Show results"
+      options={statuses.map((status) => ({ value: status, label: RESULT_STATUSES[status].pluralLabel }))}
+      value={selectedStatus}
+      style={styles.filter}
+      onChange={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -GUTTER, marginVertical: -SPACING.xs },
-  chips: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  filter: { marginHorizontal: -GUTTER, marginVertical: -SPACING.xs },
 });

@@ -66,6 +66,6 @@ export function ImportResultList({ report, isActive }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
 });

@@ -1,20 +1,19 @@
-import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../theme/layout';
-import { useStyles } from '../../theme/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
+import { CardSegment } from '../CardSegment';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-/** One file of an import. The rows of the virtualised list together draw one card. */
+/** One file of an import. `label` is its spoken status. */
 export function ImportRow({ icon, color, label, fileName, description, isFirst, isLast, onPress }) {
-  const styles = useStyles(createStyles);
   const Container = onPress ? Touchable : View;
   return (
-    <View style={[styles.cardSlice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <Container
         accessible
         aria-label={[fileName, label, description].filter(Boolean).join(', ')}
-        style={[styles.row, !isFirst && styles.dividedRow]}
+        style={styles.row}
         onPress={onPress}
       >
         <Icon name={icon} size={22} color={color} />
@@ -28,25 +27,18 @@ export function ImportRow({ icon, color, label, fileName, description, isFirst, 
         </View>
         {onPress && <Icon name="chevron-forward" size={16} color="onSurfaceTertiary" />}
       </Container>
-    </View>
+    </CardSegment>
   );
 }
 
-const createStyles = (colors) => ({
-  cardSlice: {
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceContainer,
+    paddingVertical: 10,
   },
-  firstSlice: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastSlice: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  dividedRow: { borderTopWidth: 1, borderTopColor: colors.outline },
   text: { flex: 1 },
 });

@@ -1,17 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/layout';
-import { formatNumber } from '../../utils/formatNumbers';
+import { formatCount, formatNumber } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
-import { Stat } from '../Stat';
+import { StatGrid } from '../StatGrid';
 import { formatImportTitle, formatTimeLeft } from './importText';
 import { RESULT_STATUSES } from './resultStatuses';
+
+function listCountStats(counts) {
+  return Object.entries(RESULT_STATUSES).map(([status, { label, pluralLabel, color }]) => ({
+    label: counts[status] === 1 ? label : pluralLabel,
+    value: formatNumber(counts[status]),
+    color: counts[status] > 0 ? color : 'onSurfaceTertiary',
+  }));
+}
 
 /** The state of an import, its progress while it `isActive`, and its counts. */
 export function ImportSummaryCard({ report, isActive }) {
   const { status, counts, fraction, remainingSec } = report;
-  const hasSkippedFiles = counts.skipped > 0;
   return (
     <Card>
       <View style={styles.header}>
@@ -36,28 +43,10 @@ export function ImportSummaryCard({ report, isActive }) {
           height={8}
         />
       )}
-      <View style={styles.counts}>
-        {Object.entries(RESULT_STATUSES).map(([resultStatus, { countLabel, color }]) => (
-          <Stat
-            key={resultStatus}
-            label={countLabel}
-            value={formatNumber(counts[resultStatus])}
-            color={counts[resultStatus] > 0 ? color : 'onSurfaceTertiary'}
-            style={styles.count}
-          />
-        ))}
-        {hasSkippedFiles && (
-          <Stat
-            label="Skipped"
-            value={formatNumber(counts.skipped)}
-            color="onSurfaceSecondary"
-            style={styles.count}
-          />
-        )}
-      </View>
-      {hasSkippedFiles && (
+      <StatGrid stats={listCountStats(counts)} />
+      {counts.skipped > 0 && (
         <AppText variant="caption" color="onSurfaceTertiary">
-          Skipped files aren’t FIT activities: photos, settings, all-day tracking and the like.
+          {`Skipped ${formatCount(counts.skipped, 'other file')}, such as photos, settings or all-day tracking.`}
         </AppText>
       )}
     </Card>
@@ -72,6 +61,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, fontVariant: ['tabular-nums'] },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  count: { flexGrow: 1 },
 });

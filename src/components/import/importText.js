@@ -2,6 +2,7 @@ import { SPORTS } from '../../constants/sports';
 import { SEC_PER_MIN } from '../../constants/time';
 import { formatRecentDate, formatTime } from '../../utils/formatDates';
 import { formatDuration, formatHoursAndMinutes, formatNumber, joinDetails } from '../../utils/formatNumbers';
+import { sumValues } from '../../utils/numbers';
 
 const DUPLICATE_NOTES = {
   sameFile: 'Already imported',
@@ -22,7 +23,7 @@ function joinSportNames(activities) {
 
 function describeSavedActivities(activities, dateText) {
   const sportNames = joinSportNames(activities);
-  const tss = activities.reduce((total, activity) => total + activity.tss, 0);
+  const tss = sumValues(activities.map((activity) => activity.tss));
   return joinDetails(
     sportNames[0].toUpperCase() + sportNames.slice(1),
     dateText,

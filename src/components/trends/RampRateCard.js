@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { classifyRampRate, computePresentMean, SUSTAINABLE_RAMP_RATE } from '../../metrics/trends';
 import { formatSignedNumber, MISSING_VALUE } from '../../utils/formatNumbers';
+import { formatWeekLabel } from '../../utils/formatWeeks';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
-import { formatWeek } from './formatWeek';
 import { TrendChart } from './TrendChart';
 
 const RAMP_CLASSES = {
@@ -32,7 +32,7 @@ export function RampRateCard({ trends }) {
     const rampClass = rampRate === null ? null : RAMP_CLASSES[classifyRampRate(rampRate)];
     return {
       stat: {
-        label: formatWeek(weekStartDates[index], today),
+        label: formatWeekLabel(weekStartDates[index], today),
         value: formatSignedNumber(rampRate, 1),
         unit: 'CTL',
         glossaryKey: 'rampRate',

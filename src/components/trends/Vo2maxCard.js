@@ -2,10 +2,14 @@ import { useMemo } from 'react';
 import { SPORTS } from '../../constants/sports';
 import { formatRecentDate } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
+import { TextCard } from '../TextCard';
 import { TrendChart } from './TrendChart';
+
+const HEADER = { icon: 'fitness-outline', title: 'VO₂max' };
+const NO_ESTIMATE_TEXT =
+  'No estimate in this period. It takes a recorded ride with 5 minutes of power, or a recorded run of 12 minutes.';
 
 function Vo2maxChart({ trends }) {
   const { dates, vo2max, today } = trends;
@@ -46,18 +50,11 @@ function Vo2maxChart({ trends }) {
 }
 
 export function Vo2maxCard({ trends }) {
-  const hasEstimates = trends.vo2max.length > 0;
+  if (trends.vo2max.length === 0) return <TextCard {...HEADER} paragraphs={[NO_ESTIMATE_TEXT]} />;
   return (
     <Card>
-      <CardHeader icon="fitness-outline" title="VO₂max" detail={hasEstimates && 'Best of 28 days'} />
-      {hasEstimates ? (
-        <Vo2maxChart trends={trends} />
-      ) : (
-        <AppText color="onSurfaceSecondary">
-          No estimate in this period. It takes a recorded ride with 5 minutes of power, or a recorded run of
-          12 minutes.
-        </AppText>
-      )}
+      <CardHeader {...HEADER} detail="Best of 28 days" />
+      <Vo2maxChart trends={trends} />
     </Card>
   );
 }

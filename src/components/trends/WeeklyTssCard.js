@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { SPORTS } from '../../constants/sports';
 import { formatNumber } from '../../utils/formatNumbers';
+import { formatWeekLabel } from '../../utils/formatWeeks';
 import { sumValues } from '../../utils/numbers';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
-import { formatWeek } from './formatWeek';
 import { TrendChart } from './TrendChart';
 
 export function WeeklyTssCard({ trends }) {
@@ -20,7 +20,7 @@ export function WeeklyTssCard({ trends }) {
   function getReadout(index) {
     return {
       stat: {
-        label: formatWeek(weekStartDates[index], today),
+        label: formatWeekLabel(weekStartDates[index], today),
         value: formatNumber(totals[index]),
         unit: 'TSS',
         glossaryKey: 'tss',

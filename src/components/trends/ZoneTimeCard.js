@@ -1,16 +1,21 @@
 import { useMemo } from 'react';
 import { SEC_PER_HOUR, SEC_PER_MIN } from '../../constants/time';
+import { scaleToTotal } from '../../metrics/zones';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatClockMinutes, formatNumber } from '../../utils/formatNumbers';
+import { formatWeekLabel } from '../../utils/formatWeeks';
 import { sumValues } from '../../utils/numbers';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
-import { formatWeek } from './formatWeek';
 import { TrendChart } from './TrendChart';
 
 const EASY_ZONE_COUNT = 2;
 
-const formatZoneTime = (durationSec) => formatClockMinutes(durationSec / SEC_PER_MIN);
+/** Rounds `zoneSec` to whole minutes whose sum is the rounded total. */
+function roundToMinutes(zoneSec) {
+  const totalMin = Math.round(sumValues(zoneSec) / SEC_PER_MIN);
+  return totalMin === 0 ? zoneSec.map(() => 0) : scaleToTotal(zoneSec, totalMin);
+}
 
 export function ZoneTimeCard({ trends }) {
   const { weekStartDates, weeklyZoneSec, today } = trends;
@@ -29,16 +34,16 @@ export function ZoneTimeCard({ trends }) {
   );
 
   function getReadout(index) {
-    const zoneSec = weeklyZoneSec.map((weeklySec) => weeklySec[index]);
+    const zoneMin = roundToMinutes(weeklyZoneSec.map((weeklySec) => weeklySec[index]));
     return {
       stat: {
-        label: formatWeek(weekStartDates[index], today),
-        value: formatZoneTime(sumValues(zoneSec)),
+        label: formatWeekLabel(weekStartDates[index], today),
+        value: formatClockMinutes(sumValues(zoneMin)),
         unit: 'h',
       },
-      items: zoneSec.map((durationSec, zoneIndex) => ({
+      items: zoneMin.map((durationMin, zoneIndex) => ({
         label: `Z${zoneIndex + 1}`,
-        value: formatZoneTime(durationSec),
+        value: formatClockMinutes(durationMin),
         color: zoneColors[zoneIndex],
       })),
       itemWidth: 40,

@@ -8,18 +8,28 @@ const LOAD_SERIES = [
   { metric: 'atl', type: 'line', strokeWidth: 1.25 },
   { metric: 'ctl', type: 'area', strokeWidth: 2.5 },
 ];
-const FORM_SERIES = [{ metric: 'tsb', type: 'line', strokeWidth: 1.5 }];
-const FORM_PANEL = {
-  height: 84,
-  // Both bands stay high enough for their labels.
-  includedValues: [HIGH_FATIGUE_TSB - 16, RACE_TSB.max + 4],
-  ticks: [HIGH_FATIGUE_TSB, 0],
-  formatTick: formatSignedNumber,
-  bands: [
-    { from: RACE_TSB.min, color: 'statusSuccess', label: 'Fresh' },
-    { to: HIGH_FATIGUE_TSB, color: 'statusError', label: 'High fatigue', labelEdge: 'bottom' },
-  ],
-};
+const FORM_SERIES = { metric: 'tsb', type: 'line', strokeWidth: 1.5 };
+const FORM_PANEL_HEIGHT = 104;
+const BAND_LABEL_HEIGHT = 18;
+
+/** The y-axis extends past `tsbValues` by the height of a band's label, so that the line never crosses one. */
+function buildFormPanel(tsbValues, series) {
+  const spannedValues = [...tsbValues.filter((tsb) => tsb !== null), HIGH_FATIGUE_TSB, RACE_TSB.min];
+  const [minTsb, maxTsb] = [Math.min(...spannedValues), Math.max(...spannedValues)];
+  const tsbPerPoint = (maxTsb - minTsb) / (FORM_PANEL_HEIGHT - 2 * BAND_LABEL_HEIGHT);
+  const margin = BAND_LABEL_HEIGHT * tsbPerPoint;
+  return {
+    height: FORM_PANEL_HEIGHT,
+    series,
+    includedValues: [minTsb - margin, maxTsb + margin],
+    ticks: [HIGH_FATIGUE_TSB, 0],
+    formatTick: formatSignedNumber,
+    bands: [
+      { from: RACE_TSB.min, color: 'statusSuccess', label: 'Fresh' },
+      { to: HIGH_FATIGUE_TSB, color: 'statusError', label: 'High fatigue', labelEdge: 'bottom' },
+    ],
+  };
+}
 
 /** Drops the days before the first activity, so that a short history still fills the chart. */
 function trimToHistory({ dates, load }) {
@@ -53,8 +63,8 @@ export function buildFitnessChart(trends, plannedDays) {
     load: fullLoad,
     lastRecordedIndex,
     panels: [
-      { height: 124, series: LOAD_SERIES.flatMap(buildSeries) },
-      { ...FORM_PANEL, series: FORM_SERIES.flatMap(buildSeries) },
+      { height: 116, series: LOAD_SERIES.flatMap(buildSeries) },
+      buildFormPanel(fullLoad.tsb, buildSeries(FORM_SERIES)),
     ],
   };
 }

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { scaleToTotal } from '../../metrics/zones';
 import { formatMeasure } from '../../utils/formatNumbers';
 import { sumValues } from '../../utils/numbers';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
+import { TextCard } from '../TextCard';
 import { explainMissingZones, getZoneThreshold } from './describeZones';
 import { ZoneRow } from './ZoneRow';
 
@@ -13,6 +13,8 @@ const KINDS = {
   power: { label: 'Power', title: 'Power zones', icon: 'layers-outline' },
   hr: { label: 'Heart rate', title: 'Heart-rate zones', icon: 'heart-outline' },
 };
+const MANUAL_ENTRY_TEXT =
+  'You added this activity by hand, so it has no recording to divide into power or heart-rate zones.';
 
 /** Lists zones 1 to 5 and then any time without data, with whole percentages that sum to 100. */
 function listZoneRows(zoneSec, movingSec) {
@@ -27,19 +29,17 @@ function listZoneRows(zoneSec, movingSec) {
   }));
 }
 
-/** The time in zones of `kind`, or the reason that there is none. `remedyHandlers` is keyed by remedy type. */
-export function ZonesCard({ kind, detail, remedyHandlers }) {
+/** The time in zones of `kind`, or the reason that there is none. */
+function ZoneCard({ kind, detail, remedyHandlers }) {
   const { label, title, icon } = KINDS[kind];
   const zoneSec = detail.zoneSec[kind];
 
   if (!zoneSec) {
     const { message, remedy } = explainMissingZones(kind, detail);
     return (
-      <Card>
-        <CardHeader icon={icon} title={title} />
-        <AppText color="onSurfaceSecondary">{message}</AppText>
+      <TextCard icon={icon} title={title} paragraphs={[message]}>
         {remedy && <Button label={remedy.label} variant="secondary" onPress={remedyHandlers[remedy.type]} />}
-      </Card>
+      </TextCard>
     );
   }
 
@@ -58,6 +58,22 @@ export function ZonesCard({ kind, detail, remedyHandlers }) {
       </View>
     </Card>
   );
+}
+
+/** A chart comes before the reason for a missing one. A swim is not expected to have power. */
+function listZoneKinds({ activity, zoneSec }) {
+  if (activity.sport === 'swim') return ['hr'];
+  return zoneSec.hr && !zoneSec.power ? ['hr', 'power'] : ['power', 'hr'];
+}
+
+/** The power and heart-rate zones of `detail`. `remedyHandlers` is keyed by the remedy types of explainMissingZones. */
+export function ZoneCards({ detail, remedyHandlers }) {
+  if (detail.activity.source === 'manual') {
+    return <TextCard icon="layers-outline" title="Time in zones" paragraphs={[MANUAL_ENTRY_TEXT]} />;
+  }
+  return listZoneKinds(detail).map((kind) => (
+    <ZoneCard key={kind} kind={kind} detail={detail} remedyHandlers={remedyHandlers} />
+  ));
 }
 
 const styles = StyleSheet.create({
