@@ -22,6 +22,15 @@ test('Trends offers to add activities when there are none', async ({ app }) => {
   await expect(app.getByLabel('Add manually').last()).toBeVisible();
 });
 
+test('an activity that is added while Trends is hidden shows on the return', async ({ app }) => {
+  await openTrends(app);
+  await expect(app.getByText('No trends yet')).toBeVisible();
+  await app.openTab('Today');
+  await app.addActivities(buildRide(-1));
+  await app.openTab('Trends');
+  await expect(app.getByText('Weekly TSS')).toBeVisible();
+});
+
 test('a tap on the fitness chart shows that day’s values', async ({ app, page }) => {
   await openTrends(app, buildRide(RANGE_START_OFFSET));
   await getChart(page, 'Fitness and form').tap({ position: { x: 2, y: 60 } });
