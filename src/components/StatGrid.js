@@ -7,7 +7,7 @@ import { Stat } from './Stat';
 const MIN_LONG_VALUE_WIDTH = 360;
 const TWO_COLUMN_WIDTHS = ['50%', '50%'];
 // The last column fits the longest label, "TSS · from heart rate".
-const THREE_COLUMN_WIDTHS = ['31%', '31%', '37%'];
+const THREE_COLUMN_WIDTHS = ['32%', '32%', '35.5%'];
 
 /** Lays out `stats`, the props of each Stat, in three columns, or in two when three would be too narrow. */
 export function StatGrid({ stats, hasLongValues = false }) {
@@ -25,5 +25,5 @@ export function StatGrid({ stats, hasLongValues = false }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { paddingRight: SPACING.xs },
+  cell: { paddingRight: 2 },
 });

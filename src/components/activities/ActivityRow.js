@@ -83,7 +83,7 @@ const createStyles = (colors) => ({
     minHeight: ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 10,
     paddingHorizontal: SPACING.md + 2,
     paddingVertical: SPACING.md,
   },

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { SPACING } from '../../theme/layout';
 import { formatDuration } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
@@ -12,16 +13,14 @@ const VALUE_WIDTH = 46;
 /** The value of each of `channels` at the sample `index`, in cells that keep their size during a drag. */
 export function StreamReadout({ channels, index }) {
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const getCellWidth = (unit) => (isTextLarge ? '50%' : (VALUE_WIDTH + estimateLabelWidth(unit)) * fontScale);
   return (
     <>
-      <CardHeader icon="analytics-outline" title="Timeline" detail={`At ${formatDuration(index)} moving`} />
+      <CardHeader icon="analytics-outline" title="Timeline" detail={`At ${formatDuration(index)}`} />
       <View style={styles.cells}>
         {channels.map(({ name, unit, color, measureSample }) => (
-          <View
-            key={name}
-            accessible
-            style={[styles.cell, { flexBasis: (VALUE_WIDTH + estimateLabelWidth(unit)) * fontScale }]}
-          >
+          <View key={name} accessible style={[styles.cell, { flexBasis: getCellWidth(unit) }]}>
             <Figure variant="figureSmall" color={color} numberOfLines={1} {...measureSample(index)} />
             <AppText variant="caption" color="onSurfaceTertiary">
               {name}

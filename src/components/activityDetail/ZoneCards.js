@@ -13,8 +13,7 @@ const KINDS = {
   power: { label: 'Power', title: 'Power zones', icon: 'layers-outline' },
   hr: { label: 'Heart rate', title: 'Heart-rate zones', icon: 'heart-outline' },
 };
-const MANUAL_ENTRY_TEXT =
-  'You added this activity by hand, so it has no recording to divide into power or heart-rate zones.';
+const MANUAL_ENTRY_TEXT = 'You added this activity by hand, so it has no recording to divide into zones.';
 
 /** Lists zones 1 to 5 and then any time without data, with whole percentages that sum to 100. */
 function listZoneRows(zoneSec, movingSec) {

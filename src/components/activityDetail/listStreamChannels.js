@@ -6,7 +6,6 @@ import { computeRollingMean } from '../../metrics/rollingMean';
 import {
   formatDuration,
   formatNumber,
-  joinDetails,
   measureElevation,
   measurePaceOrSpeed,
 } from '../../utils/formatNumbers';
@@ -19,7 +18,7 @@ const FAINT_OPACITY = 0.3;
 const MAIN_PANEL_HEIGHT = 88;
 const PANEL_HEIGHT = 66;
 const STROKE_WIDTH = 1.4;
-const POWER_STEPS_W = [25, 50, 100, 150, 200, 250, 300, 400, 500, 1000];
+const POWER_STEPS_W = [25, 50, 100, 200, 300, 400, 500, 1000];
 const HR_STEPS_BPM = [10, 20, 30, 40, 50, 100];
 const SPEED_STEPS = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 100];
 const PACE_STEPS_SEC = [10, 15, 30, 60, 120, 180, 240, 300, 600, 1200, 3600];
@@ -114,7 +113,7 @@ export function listStreamChannels(stream, sport, units) {
     const { unit } = measureSample(0);
     const panel = {
       ...yAxis,
-      title: { text: joinDetails(name, unit), color },
+      title: { text: `${name} (${unit})`, color },
       height: channelIndex === 0 ? MAIN_PANEL_HEIGHT : PANEL_HEIGHT,
       series: buildSeries(column),
     };

@@ -4,18 +4,16 @@ import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { RecordCell } from './RecordCell';
 
-/** With large text the target takes a line of its own, above the two records. */
-function useTargetStyle() {
-  return useIsTextLarge() ? styles.targetLine : styles.targetColumn;
-}
-
 /** The titles above ComparisonRows. `columns` is `{ currentLabel, referenceLabel, isCurrentLinked }`. */
 export function ComparisonHeader({ title, columns, currentColor = 'onSurfaceTertiary' }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <AppText variant="caption" color="onSurfaceTertiary" style={useTargetStyle()}>
-        {title}
-      </AppText>
+      {!isTextLarge && (
+        <AppText variant="caption" color="onSurfaceTertiary" style={styles.targetColumn}>
+          {title}
+        </AppText>
+      )}
       <AppText variant="caption" color={currentColor} style={styles.title}>
         {columns.currentLabel}
       </AppText>
@@ -26,7 +24,7 @@ export function ComparisonHeader({ title, columns, currentColor = 'onSurfaceTert
   );
 }
 
-/** One `row` of a comparison: its target, then its current and its reference record. */
+/** One `row` of a comparison: its target (on a line of its own with large text), then both records. */
 export function ComparisonRow({
   targetLabel,
   row,
@@ -37,9 +35,10 @@ export function ComparisonRow({
   variant,
   style,
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.row, style]}>
-      <AppText variant="bodyStrong" style={useTargetStyle()}>
+      <AppText variant="bodyStrong" style={isTextLarge ? styles.targetLine : styles.targetColumn}>
         {targetLabel}
       </AppText>
       <RecordCell
