@@ -2,7 +2,7 @@ const GATED_METHODS = ['execAsync', 'getAllAsync', 'getFirstAsync'];
 
 /**
  * Wraps `databaseFile` so that `setState` controls the app's connection: 'slow' blocks every query and
- * transaction until the next state, 'failing' rejects them, and 'normal' runs them.
+ * transaction until the next state, 'failing' rejects them, 'full' rejects only transactions, and 'normal' runs them.
  */
 export function createControllableDatabaseFile(databaseFile) {
   let state = 'normal';
@@ -21,7 +21,9 @@ export function createControllableDatabaseFile(databaseFile) {
       const method = connection[methodName].bind(connection);
       connection[methodName] = async (...parameters) => {
         while (state === 'slow') await stateChange;
-        if (state === 'failing') throw new Error(`${methodName} rejected: the database state is 'failing'`);
+        // Every transaction begins with execAsync.
+        if (state === 'failing' || (state === 'full' && methodName === 'execAsync'))
+          throw new Error(`${methodName} rejected: the database state is '${state}'`);
         return method(...parameters);
       };
     }

@@ -1,13 +1,13 @@
 import { format, isValid, parseISO } from 'date-fns';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text } from 'react-native';
 
 const INPUTS_BY_MODE = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
 
-/** Stands in for the native date pickers with the browser's own input. */
+/** Stands in for the native date pickers with `displayText` under the browser's own, transparent input. */
 export function BrowserDateTimeInput({
   value,
   mode,
@@ -15,13 +15,13 @@ export function BrowserDateTimeInput({
   maximumDate,
   onChange,
   accessibilityLabel,
+  displayText,
   colorScheme,
   textStyle,
 }) {
   // While the athlete types, the input holds incomplete text that is not a date yet.
   const [draftText, setDraftText] = useState(null);
   const { type, pattern } = INPUTS_BY_MODE[mode];
-  const { color, fontFamily, fontSize } = StyleSheet.flatten(textStyle) ?? {};
 
   function handleChange({ target }) {
     const date = parseISO(target.value);
@@ -30,25 +30,23 @@ export function BrowserDateTimeInput({
   }
 
   return (
-    <input
-      type={type}
-      aria-label={accessibilityLabel}
-      value={draftText ?? format(value, pattern)}
-      min={minimumDate && format(minimumDate, pattern)}
-      max={maximumDate && format(maximumDate, pattern)}
-      onChange={handleChange}
-      onBlur={() => setDraftText(null)}
-      style={{ ...inputStyle, color, colorScheme, fontFamily, fontSize }}
-    />
+    <>
+      <Text aria-hidden maxFontSizeMultiplier={1.6} style={textStyle}>
+        {displayText}
+      </Text>
+      <input
+        type={type}
+        aria-label={accessibilityLabel}
+        value={draftText ?? format(value, pattern)}
+        min={minimumDate && format(minimumDate, pattern)}
+        max={maximumDate && format(maximumDate, pattern)}
+        onChange={handleChange}
+        onBlur={() => setDraftText(null)}
+        onClick={({ target }) => target.showPicker()}
+        style={{ ...inputStyle, colorScheme }}
+      />
+    </>
   );
 }
 
-const inputStyle = {
-  flexGrow: 1,
-  minWidth: 0,
-  minHeight: 44,
-  padding: 0,
-  border: 'none',
-  outline: 'none',
-  background: 'transparent',
-};
+const inputStyle = { position: 'absolute', inset: 0, width: '100%', opacity: 0 };

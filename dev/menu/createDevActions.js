@@ -45,7 +45,7 @@ export function createDevActions({ environment, context, queryClient }) {
     },
   };
 
-  /** Sets the database to 'slow', 'failing' or 'normal', and loads the queries `resetQueryNames` from scratch. */
+  /** Sets the database to 'slow', 'failing', 'full' or 'normal', and loads the queries `resetQueryNames` from scratch. */
   function setDatabaseState({ state, resetQueryNames = [] }) {
     environment.setDatabaseState(state);
     queryClient.resetQueries({ predicate: ({ queryKey }) => resetQueryNames.includes(queryKey[0]) });

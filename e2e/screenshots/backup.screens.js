@@ -1,44 +1,38 @@
 import { confirmDeletion, openSettingsRow, pickBackup, saveBackup } from '../support/backup';
-import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 test('backup, restore and Delete all data', async ({ page, app }) => {
   await app.openSampleAthlete();
   await openSettingsRow(app, /^Backup and restore/);
-  await captureScreen(page, 'backup-none');
+  await captureState({ app, page }, 'backup-none', 'What a backup holds');
   const bytes = await saveBackup(page, app, 'Save a backup');
-  await captureScreen(page, 'backup-saved');
+  await captureState({ app, page }, 'backup-saved', 'Backup saved');
 
   await pickBackup(page, app, bytes);
-  await app.getByText('Restore this backup?').waitFor();
-  await captureScreen(page, 'restore-confirmation');
+  await captureState({ app, page }, 'restore-confirmation', 'Restore this backup?');
   await app.tapButton('Cancel');
   await pickBackup(page, app, bytes.subarray(0, 20_000));
-  await app.getByText('Couldn’t restore this file').waitFor();
-  await captureScreen(page, 'restore-refused');
+  await captureState({ app, page }, 'restore-refused', 'Couldn’t restore this file');
   await app.tapButton('OK');
 
   await app.tapButton('Back');
   await app.tapButton('Delete all data');
-  await captureScreen(page, 'delete-data');
+  await captureState({ app, page }, 'delete-data', 'What will be deleted');
   await app.tapButton('Delete everything');
-  await captureScreen(page, 'delete-data-invalid');
+  await captureState({ app, page }, 'delete-data-invalid', 'Type DELETE to delete your data');
   await confirmDeletion(app);
-  await app.getByText('Get started').waitFor();
-  await captureScreen(page, 'delete-data-done');
+  await captureState({ app, page }, 'delete-data-done', 'Get started');
   await pickBackup(page, app, bytes);
-  await app.getByText('Restore this backup?').waitFor();
-  await captureScreen(page, 'restore-onboarding');
+  await captureState({ app, page }, 'restore-onboarding', 'Restore this backup?');
 });
 
 test('a damaged database', async ({ page, app }) => {
   await app.openOnboarded();
   await app.runAction('damageDatabase');
-  await app.getByText('Something went wrong').waitFor();
-  await captureScreen(page, 'render-failure');
+  await captureState({ app, page }, 'render-failure', 'Something went wrong');
   await page.reload();
-  await app.getByText('Couldn’t open your data').waitFor();
-  await captureScreen(page, 'startup-failure');
+  await captureState({ app, page }, 'startup-failure', 'Couldn’t open your data');
   await app.tapButton('Start again with no data');
-  await captureScreen(page, 'startup-start-again');
+  await captureState({ app, page }, 'startup-start-again', 'Start again with no data?');
 });

@@ -1,18 +1,18 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 test('onboarding', async ({ app, page }) => {
   await app.open();
   await app.tapButton('Get started');
-  await captureScreen(page, 'onboarding-welcome-invalid');
+  await captureState({ app, page }, 'onboarding-welcome-invalid', 'Choose at least one sport');
   await app.getByLabel('Ride').tap();
   await app.getByLabel('Run').tap();
   await captureScreen(page, 'onboarding-welcome');
 
   await app.tapButton('Get started');
-  await captureScreen(page, 'onboarding-numbers-empty');
+  await captureState({ app, page }, 'onboarding-numbers-empty', 'Your numbers');
   await app.tapButton('Don’t know your threshold HR?');
-  await captureScreen(page, 'onboarding-numbers-help');
+  await captureState({ app, page }, 'onboarding-numbers-help', 'Estimate from my age');
   await app.tapButton('Close');
   await app.fillFields({
     'FTP (optional)': '700',
@@ -22,11 +22,11 @@ test('onboarding', async ({ app, page }) => {
     'Resting HR': '48',
   });
   await app.tapButton('Continue');
-  await captureScreen(page, 'onboarding-numbers-invalid');
+  await captureState({ app, page }, 'onboarding-numbers-invalid', 'FTP must be 50–600 W');
   await app.tapButton('Already training? Set a starting fitness');
   await app.fillFields({ 'Weekly training': '8', 'FTP (optional)': '275', 'Max HR': '188' });
-  await captureScreen(page, 'onboarding-numbers');
+  await captureState({ app, page }, 'onboarding-numbers', 'Your power zones');
 
   await app.tapButton('Continue');
-  await captureScreen(page, 'onboarding-health');
+  await captureState({ app, page }, 'onboarding-health', 'Add your recovery');
 });

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 const TRIATHLETE = {
@@ -9,7 +9,7 @@ const TRIATHLETE = {
 test('settings', async ({ app, page }) => {
   await app.openOnboarded(TRIATHLETE);
   await app.openTab('Settings');
-  await captureScreen(page, 'settings');
+  await captureState({ app, page }, 'settings', 'Display');
   for (const [row, name, backLabel] of [
     [/^Profile/, 'profile', 'Cancel'],
     [/^Zones/, 'zones', 'Back'],
@@ -26,12 +26,12 @@ test('thresholds', async ({ app, page }) => {
   await app.openOnboarded({ threshold: { ftpW: null } });
   await app.openTab('Settings');
   await app.tapButton(/^Zones/);
-  await captureScreen(page, 'settings-zones-without-ftp');
+  await captureState({ app, page }, 'settings-zones-without-ftp', 'Add your FTP to see power zones.');
   await app.tapButton('Change thresholds');
   await app.tapButton('Add thresholds');
   await app.fillFields({ 'FTP (optional)': '700', 'Threshold HR': '195' });
   await app.tapButton('Save');
-  await captureScreen(page, 'threshold-form-invalid');
+  await captureState({ app, page }, 'threshold-form-invalid', 'FTP must be 50–600 W');
   await app.fillFields({
     'FTP (optional)': '262',
     'Threshold HR': '171',
@@ -41,23 +41,27 @@ test('thresholds', async ({ app, page }) => {
   await app.tapButton('Save');
   await page.getByRole('status').waitFor();
   await page.getByRole('status').waitFor({ state: 'detached' });
-  await captureScreen(page, 'threshold-history');
+  await captureState({ app, page }, 'threshold-history', 'In effect');
   await app.tapButton(/^From the start/);
-  await captureScreen(page, 'threshold-form');
+  await captureState({ app, page }, 'threshold-form', 'Delete thresholds');
   await app.tapButton('Delete thresholds');
-  await captureScreen(page, 'threshold-delete');
+  await captureState({ app, page }, 'threshold-delete', 'Delete these thresholds?');
 });
 
 test('health status', async ({ app, page }) => {
   await app.openOnboarded();
   await app.openTab('Settings');
   await app.tapButton(/^Health data/);
-  await captureScreen(page, 'health-not-connected');
-  for (const healthState of ['denied', 'empty', 'granted']) {
+  await captureState({ app, page }, 'health-not-connected', 'Never synced');
+  for (const [healthState, text] of [
+    ['denied', 'Access denied'],
+    ['empty', 'No recent HRV or sleep'],
+    ['granted', 'Connected'],
+  ]) {
     await app.runAction('setHealthState', { healthState });
-    await captureScreen(page, `health-${healthState}`);
+    await captureState({ app, page }, `health-${healthState}`, text);
   }
   await app.runAction('setHealthState', { healthState: 'failing' });
   await app.tapButton('Sync now');
-  await captureScreen(page, 'health-failing');
+  await captureState({ app, page }, 'health-failing', 'The last sync failed');
 });

@@ -6,7 +6,7 @@ import {
   READY_NIGHT,
   REST_NIGHT,
 } from '../../test/todayFixtures';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { planRace } from '../support/trends';
 
@@ -19,67 +19,66 @@ function syncLastNight(app, night) {
   return app.runAction('setHealthState', { healthState: 'granted', samples: buildCalibratedSamples(night) });
 }
 
-async function capturePushedScreen({ app, page }, buttonName, name) {
+async function capturePushedScreen({ app, page }, buttonName, name, text) {
   await app.tapButton(buttonName);
-  await captureScreen(page, name);
+  await captureState({ app, page }, name, text);
   await app.tapButton('Back');
 }
 
 test('today for a newcomer', async ({ app, page }) => {
   await app.openOnboarded({ profile: { sports: ['run'] }, threshold: { runThresholdPaceSecPerKm: 270 } });
-  await captureScreen(page, 'today-no-data');
+  await captureState({ app, page }, 'today-no-data', 'HRV and sleep unavailable');
 
   const samples = buildNightSamples([READY_NIGHT, READY_NIGHT, { hrvMs: 58, sleepMin: 431 }]);
   await app.runAction('setHealthState', { healthState: 'granted', samples });
-  await captureScreen(page, 'today-calibrating');
-  await capturePushedScreen({ app, page }, /^Today’s workout/, 'workout-optional-time');
+  await captureState({ app, page }, 'today-calibrating', /2 of 3 nights/);
+  await capturePushedScreen({ app, page }, /^Today’s workout/, 'workout-optional-time', 'Optional easy time');
 
   await app.tapButton(/^Recovery/);
-  await captureScreen(page, 'recovery-calibrating');
+  await captureState({ app, page }, 'recovery-calibrating', /^Calibrating: /);
   await app.tapButton(/^Morning check-in/);
-  await captureScreen(page, 'check-in');
+  await captureState({ app, page }, 'check-in', 'Morning of');
   await app.fillFields({ HRV: '900', 'Resting HR': '12', 'Sleep, hours': '30', Weight: 'heavy' });
   await app.tapButton('Save');
-  await captureScreen(page, 'check-in-errors');
+  await captureState({ app, page }, 'check-in-errors', 'HRV must be 5–300 ms');
 });
 
 test('today in each band', async ({ app, page }) => {
   await app.openOnboarded();
   await app.addActivities(...STEADY_RIDES);
   await syncLastNight(app, { hrvMs: 64, sleepMin: 444 });
-  await captureScreen(page, 'today-ready');
-  await capturePushedScreen({ app, page }, /^Recovery/, 'recovery-breakdown');
-  await capturePushedScreen({ app, page }, /^Today’s workout/, 'workout-steps');
+  await captureState({ app, page }, 'today-ready', 'Ready');
+  await capturePushedScreen({ app, page }, /^Recovery/, 'recovery-breakdown', 'How it adds up');
+  await capturePushedScreen({ app, page }, /^Today’s workout/, 'workout-steps', 'Steps');
   await syncLastNight(app, { hrvMs: 54, sleepMin: 425 });
-  await captureScreen(page, 'today-moderate');
+  await captureState({ app, page }, 'today-moderate', 'Moderate');
   await syncLastNight(app, { hrvMs: 47, sleepMin: 350 });
-  await captureScreen(page, 'today-easy');
+  await captureState({ app, page }, 'today-easy', 'Easy');
   await syncLastNight(app, REST_NIGHT);
-  await captureScreen(page, 'today-rest');
+  await captureState({ app, page }, 'today-rest', 'Rest');
   await app.tapButton('Take the day off');
-  await captureScreen(page, 'today-day-off');
+  await captureState({ app, page }, 'today-day-off', 'Day off');
 });
 
 test('today with notices', async ({ app, page }) => {
   await app.openOnboarded();
   await app.addActivities(buildRide(3), buildRide(2, null), buildRide(1, 200));
-  await captureScreen(page, 'today-tsb-only-overtraining');
+  await captureState({ app, page }, 'today-tsb-only-overtraining', 'Risk of overtraining');
 
   await app.addActivities(...buildDailyRides(9).slice(0, 6));
   await syncLastNight(app, READY_NIGHT);
-  await captureScreen(page, 'today-high-fatigue');
+  await captureState({ app, page }, 'today-high-fatigue', 'High fatigue');
 });
 
 test('today after training', async ({ app, page }) => {
   await app.openOnboarded();
   await app.addActivities(...STEADY_RIDES, buildRide(0, 210));
   await syncLastNight(app, READY_NIGHT);
-  await captureScreen(page, 'today-done');
+  await captureState({ app, page }, 'today-done', 'Done for today');
 
   await app.runAction('setHealthState', { healthState: 'failing' });
   await app.open();
-  await expect(app.getByText('Health sync failed')).toBeVisible();
-  await captureScreen(page, 'today-sync-failed');
+  await captureState({ app, page }, 'today-sync-failed', 'Health sync failed');
 });
 
 test('today before a race', async ({ app, page }) => {
@@ -89,8 +88,30 @@ test('today before a race', async ({ app, page }) => {
   await app.openTab('Trends');
   await planRace(app, 'Winter Gran Fondo', '2027-01-19');
   await app.openTab('Today');
-  await captureScreen(page, 'today-taper');
+  await captureState({ app, page }, 'today-taper', /Tapering/);
 
   await app.runAction('setNow', new Date(2027, 0, 19, 7).toISOString());
-  await captureScreen(page, 'today-race-day');
+  await captureState({ app, page }, 'today-race-day', 'Race day');
+});
+
+test('today while the database is slow or failing', async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.getByText('Training load').waitFor();
+  await app.setDatabaseState('slow', 'today');
+  await app.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'today-loading');
+  await app.setDatabaseState('failing');
+  await captureState({ app, page }, 'today-failed', 'Couldn’t load this');
+});
+
+test('a check-in that is slow to save and then fails', async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.tapButton(/^Morning check-in/);
+  await app.fillFields({ HRV: '62', 'Sleep, hours': '7', 'Sleep, minutes': '30' });
+  await app.setDatabaseState('slow');
+  await app.tapButton('Save');
+  await expect(app.getByLabel('Save')).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(page, 'check-in-saving');
+  await app.setDatabaseState('full');
+  await captureState({ app, page }, 'check-in-save-failed', /^Couldn’t save/);
 });

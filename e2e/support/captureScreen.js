@@ -36,6 +36,12 @@ async function saveLargeTextScreenshot(page, fileName) {
   await page.setViewportSize({ width, height });
 }
 
+/** Waits until `text` is visible, which proves the state, and captures the screen as `name`. */
+export async function captureState({ app, page }, name, text) {
+  await app.getByText(text).first().waitFor();
+  await captureScreen(page, name);
+}
+
 /**
  * Saves the current screen as `name`, in both themes on a small and a large phone. A screen that scrolls
  * is also saved at its full length: dark on the large phone and light on the small one. The last image

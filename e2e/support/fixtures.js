@@ -37,7 +37,7 @@ function createAppDriver(page) {
     /** Stores buildActivity(overrides) for each argument. */
     addActivities: (...overridesList) => runAction('addActivities', overridesList.map(buildActivity)),
 
-    /** `state` is 'slow', 'failing' or 'normal'. The queries `resetQueryNames` load again from scratch. */
+    /** `state` is 'slow', 'failing', 'full' or 'normal'. The queries `resetQueryNames` load again from scratch. */
     setDatabaseState: (state, ...resetQueryNames) =>
       runAction('setDatabaseState', { state, resetQueryNames }),
 

@@ -5,8 +5,9 @@ import { clampValue } from '../utils/numbers';
 import { advanceLoad, CTL_DAY_COUNT, getStartOfDayLoad } from './dailyLoad';
 
 export const RACE_TSB = { min: 5, max: 20 };
-const MAX_DAILY_CTL_RISE = 5 / DAYS_PER_WEEK;
-const TAPER_DAY_COUNT = 10;
+export const MAX_WEEKLY_CTL_RISE = 5;
+const MAX_DAILY_CTL_RISE = MAX_WEEKLY_CTL_RISE / DAYS_PER_WEEK;
+export const TAPER_DAY_COUNT = 10;
 // A distant race spreads this gain over the build, so that the plan never asks for an unrealistic CTL.
 const MAX_CTL_GAIN = { fractionOfCtl: 0.3, atLeast: 20 };
 // The taper aims at this fraction of CTL, inside RACE_TSB with a margin.

@@ -1,11 +1,8 @@
-import { configure, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createBackupBytes, queuePickedBackup } from '../../test/backup/backupFixtures';
 import { addActivity, readTable } from '../../test/createTestContext';
 import { pressButton } from '../../test/formActions';
 import { renderSettings } from '../../test/renderSettings';
-
-// These flows work on real files, which can take longer than the default timeout.
-configure({ asyncUtilTimeout: 15_000 });
 
 let backupBytes;
 beforeAll(async () => {

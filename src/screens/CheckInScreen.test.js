@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readTable } from '../../test/createTestContext';
+import { pressButton } from '../../test/formActions';
 import { renderOnboardedApp } from '../../test/renderApp';
 import { saveCheckIn } from '../services/today/checkIn';
 
@@ -7,20 +8,20 @@ const YESTERDAY = new Date(2027, 0, 11);
 
 async function openCheckIn(seedData, options) {
   const context = await renderOnboardedApp(seedData, options);
-  fireEvent.press(await screen.findByRole('button', { name: /Morning check-in/ }));
+  await pressButton(/Morning check-in/);
   await screen.findByLabelText('HRV');
   return context;
 }
 
 async function saveForm() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Check-in saved');
 }
 
 test('an invalid value shows its error', async () => {
   await openCheckIn();
   fireEvent.changeText(screen.getByLabelText('HRV'), '900');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(await screen.findByText('HRV must be 5–300 ms')).toBeOnTheScreen();
 });
 

@@ -1,11 +1,8 @@
-import { configure, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addTwoRides } from '../../test/backup/backupFixtures';
 import { readTable } from '../../test/createTestContext';
 import { fillInputs, pressButton } from '../../test/formActions';
 import { renderSettings } from '../../test/renderSettings';
-
-// These flows work on real files, which can take longer than the default timeout.
-configure({ asyncUtilTimeout: 15_000 });
 
 let context;
 beforeEach(async () => {

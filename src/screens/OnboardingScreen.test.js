@@ -83,7 +83,7 @@ test('8 weekly hours preview a starting CTL of 56', async () => {
   await openNumbersStep({});
   await pressButton('Already training? Set a starting fitness');
   await fillInputs({ 'Weekly training': '8' });
-  expect(screen.getByLabelText('Starting CTL: 56.0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fitness CTL: 56.0')).toBeOnTheScreen();
 });
 
 test('going back keeps the inputs of both steps', async () => {

@@ -1,5 +1,4 @@
 import { Card } from '../components/Card';
-import { CardHeader } from '../components/CardHeader';
 import { CheckInRow } from '../components/checkIn/CheckInRow';
 import { Screen } from '../components/layout/Screen';
 import { ScrollContent } from '../components/layout/ScrollContent';
@@ -9,33 +8,24 @@ import { QueryContent } from '../components/QueryContent';
 import { BandScale } from '../components/recovery/BandScale';
 import { describeInputs } from '../components/recovery/describeInputs';
 import { InputBreakdown } from '../components/recovery/InputBreakdown';
+import { MorningValuesCard } from '../components/recovery/MorningValuesCard';
 import { RecoveryVerdict } from '../components/recovery/RecoveryVerdict';
-import { StatGrid } from '../components/StatGrid';
 import { useHealthStatus } from '../hooks/useHealth';
 import { useUnits } from '../hooks/useProfile';
 import { useToday } from '../hooks/useToday';
-import { formatNumber, measureWeight } from '../utils/formatNumbers';
 
 const WEIGHTS_NOTE =
   'HRV is worth 40 points, sleep 30 and form 30. When one is missing, the others share its points.';
 
-function listUnscoredStats({ hrvBaseline, restingHr, weightKg }, units) {
-  return [
-    { label: 'HRV baseline', value: formatNumber(hrvBaseline.meanMs), unit: 'ms', glossaryKey: 'hrv' },
-    { label: 'Resting HR', value: formatNumber(restingHr), unit: 'bpm' },
-    { label: 'Weight', ...measureWeight(weightKg, units) },
-  ];
-}
-
 export function RecoveryScreen({ navigation }) {
-  const today = useToday();
+  const todayQuery = useToday();
   const healthStatus = useHealthStatus().data;
   const units = useUnits();
   return (
     <Screen>
       <StackHeader title="Recovery" />
       <ScrollContent>
-        <QueryContent query={today} skeletonHeights={[190, 380]}>
+        <QueryContent query={todayQuery} skeletonHeights={[190, 380]}>
           {({ recovery }) => (
             <>
               <Card>
@@ -47,10 +37,7 @@ export function RecoveryScreen({ navigation }) {
                   <InputBreakdown key={input.name} input={input} />
                 ))}
               </ListGroup>
-              <Card>
-                <CardHeader icon="sunny-outline" title="This morning" />
-                <StatGrid stats={listUnscoredStats(recovery, units)} />
-              </Card>
+              <MorningValuesCard recovery={recovery} units={units} />
               <CheckInRow onPress={() => navigation.navigate('CheckIn')} />
             </>
           )}

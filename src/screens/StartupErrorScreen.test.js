@@ -1,4 +1,4 @@
-import { configure, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import {
   addTwoRides,
@@ -8,9 +8,6 @@ import {
 } from '../../test/backup/backupFixtures';
 import { fillInputs, pressButton } from '../../test/formActions';
 import { renderApp, renderOnboardedApp } from '../../test/renderApp';
-
-// These flows work on real files, which can take longer than the default timeout.
-configure({ asyncUtilTimeout: 15_000 });
 
 let backupBytes;
 beforeAll(async () => {

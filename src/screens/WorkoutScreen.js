@@ -17,7 +17,7 @@ import { useShareWorkout, useToday } from '../hooks/useToday';
 const PROFILE_HEIGHT = 72;
 
 export function WorkoutScreen() {
-  const today = useToday();
+  const todayQuery = useToday();
   const units = useUnits();
   const share = useShareWorkout();
 
@@ -57,7 +57,7 @@ export function WorkoutScreen() {
     <Screen>
       <StackHeader title="Today’s workout" />
       <ScrollContent>
-        <QueryContent query={today} skeletonHeights={[190, 400]}>
+        <QueryContent query={todayQuery} skeletonHeights={[190, 400]}>
           {renderWorkout}
         </QueryContent>
       </ScrollContent>

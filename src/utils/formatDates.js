@@ -31,6 +31,11 @@ export function formatRecentDate(date, today, patternName) {
   return formatDate(date, patternName === 'dayMonth' ? 'dayMonthYear' : `${patternName}WithYear`);
 }
 
+/** Returns "today", or `date` as "9 Jan", for use inside a sentence. */
+export function formatRelativeDate(date, today) {
+  return date === today ? 'today' : formatRecentDate(date, today, 'dayMonth');
+}
+
 export function formatTime(instant) {
   return format(new Date(instant), 'HH:mm');
 }

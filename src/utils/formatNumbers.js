@@ -80,6 +80,11 @@ export function formatMeasure({ value, unit }) {
   return `${value}\u00A0${unit}`;
 }
 
+/** Formats a value of `metric`, which is 'ctl', 'atl' or 'tsb'. Only TSB has a plus sign. */
+export function formatLoadValue(metric, value) {
+  return metric === 'tsb' ? formatSignedNumber(value, 1) : formatNumber(value, 1);
+}
+
 /** Joins the truthy `parts` as "Ride · 60 min · 63 TSS". */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');

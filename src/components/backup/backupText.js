@@ -1,12 +1,11 @@
 import { toLocalDate } from '../../utils/dates';
-import { formatDate, formatRecentDate } from '../../utils/formatDates';
+import { formatDate, formatRelativeDate } from '../../utils/formatDates';
 
 /** Describes the result of useLastBackupAt. It is empty until that has been read. */
 export function formatLastBackup(lastBackupAt, today) {
   if (lastBackupAt === undefined) return '';
   if (lastBackupAt === null) return 'No backup yet';
-  const date = toLocalDate(lastBackupAt);
-  return `Last backup ${date === today ? 'today' : formatRecentDate(date, today, 'dayMonth')}`;
+  return `Last backup ${formatRelativeDate(toLocalDate(lastBackupAt), today)}`;
 }
 
 export function formatActivityRange({ firstActivityDate, lastActivityDate }) {

@@ -1,9 +1,9 @@
 import { SEC_PER_MIN } from '../../constants/time';
 import { formatHoursAndMinutes, formatMeasure, formatNumber, measureWeight } from '../../utils/formatNumbers';
-import { getUnit } from '../../utils/units';
 import { DurationField } from '../form/DurationField';
 import { FieldRow } from '../form/FieldRow';
 import { NumberField } from '../form/NumberField';
+import { WeightField } from '../form/WeightField';
 
 function formatHint(value, formatValue) {
   return value === null ? 'Nothing synced' : `Synced: ${formatValue(value)}`;
@@ -36,12 +36,9 @@ export function CheckInFields({ control, synced, units }) {
         label="Sleep"
         hint={formatHint(synced.sleepMin, (sleepMin) => formatHoursAndMinutes(sleepMin * SEC_PER_MIN))}
       />
-      <NumberField
+      <WeightField
         control={control}
-        name="weightKg"
-        label="Weight"
-        unit={getUnit('weight', units).label}
-        allowsDecimals
+        units={units}
         hint={formatHint(synced.weightKg, (weightKg) => formatMeasure(measureWeight(weightKg, units)))}
       />
     </>

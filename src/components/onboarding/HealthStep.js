@@ -20,7 +20,7 @@ export function HealthStep({ storeName, isStoreMissing, isBusy, onConnect, onSki
       <IconBadge name="heart" size={64} />
       <StepIntro
         title="Add your recovery"
-        message={`With ${storeName}, Formline knows each morning how ready you are to train. Importing and typing work without it.`}
+        message={`With ${storeName}, Formline knows each morning how ready you are to train. Without it, you can still import files and type your own values.`}
       />
       {isStoreMissing && (
         <Banner

@@ -1,3 +1,4 @@
+import { MAX_WEEKLY_CTL_RISE, RACE_TSB, TAPER_DAY_COUNT } from '../../metrics/racePlan';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
@@ -8,19 +9,19 @@ export function RacePlanRules() {
         icon="trending-up"
         iconColor="ctl"
         label="Build"
-        description="Your fitness rises by at most 5 points a week."
+        description={`Your fitness rises by at most ${MAX_WEEKLY_CTL_RISE} points a week.`}
       />
       <ListRow
         icon="trending-down"
         iconColor="atl"
         label="Taper"
-        description="In the last 10 days your workouts may get lighter, never harder."
+        description={`In the last ${TAPER_DAY_COUNT} days your workouts may get lighter, never harder.`}
       />
       <ListRow
         icon="flag"
         iconColor="tsb"
         label="Race"
-        description="You start with your form between +5 and +20."
+        description={`You start with your form between +${RACE_TSB.min} and +${RACE_TSB.max}.`}
       />
     </ListGroup>
   );

@@ -1,5 +1,5 @@
 import { MIN_PER_HOUR } from '../../constants/time';
-import { FULL_SLEEP_MIN, MIN_HRV_BASELINE_COUNT } from '../../metrics/recovery';
+import { FULL_SLEEP_MIN, HRV_BASELINE_DAY_COUNT, MIN_HRV_BASELINE_COUNT } from '../../metrics/recovery';
 import {
   formatClockMinutes,
   formatNumber,
@@ -27,15 +27,16 @@ function describeMissingSample(healthStatus) {
 function describeHrv({ hrvMs, hrvBaseline: { meanMs, valueCount } }, healthStatus) {
   if (hrvMs === null) return describeMissingSample(healthStatus);
   if (meanMs === null) {
-    const note = `${valueCount} of ${MIN_HRV_BASELINE_COUNT} nights`;
+    const progress = `${valueCount} of ${MIN_HRV_BASELINE_COUNT} nights`;
     return {
-      note: `Calibrating\n${note}`,
-      detail: `Calibrating: ${note}. Your baseline needs ${MIN_HRV_BASELINE_COUNT} of the last 7 nights, measured in the same way.`,
+      note: `Calibrating\n${progress}`,
+      detail: `Calibrating: ${progress}. Your baseline needs ${MIN_HRV_BASELINE_COUNT} of the last ${HRV_BASELINE_DAY_COUNT} nights, measured in the same way.`,
     };
   }
   const change = `${formatSignedNumber((hrvMs / meanMs - 1) * 100)}%`;
   return {
-    note: `${change} vs 7-day`,
+    // U+2060 WORD JOINER keeps "7-day" on one line.
+    note: `${change} vs 7-\u2060day`,
     detail: `${change} against your 7-day mean of ${formatNumber(meanMs)} ms. Full points at the mean, none at 30% below it.`,
   };
 }

@@ -1,13 +1,12 @@
 import { toLocalDate } from '../../utils/dates';
-import { formatRecentDate, formatTime } from '../../utils/formatDates';
+import { formatRelativeDate, formatTime } from '../../utils/formatDates';
 import { StatusCard } from '../StatusCard';
 import { getPermissionText } from './healthStatusText';
 
 function formatLastSync(lastSyncAt, today) {
   if (lastSyncAt === null) return 'Never synced';
-  const date = toLocalDate(lastSyncAt);
-  const dateText = date === today ? 'today' : formatRecentDate(date, today, 'dayMonth');
-  return `Last synced ${dateText} at ${formatTime(lastSyncAt)}`;
+
+  return `Last synced ${formatRelativeDate(toLocalDate(lastSyncAt), today)} at ${formatTime(lastSyncAt)}`;
 }
 
 /** The permission and the last sync. `children` are the actions. */

@@ -6,10 +6,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button } from '../Button';
 import { FieldRow } from '../form/FieldRow';
 import { NumberField } from '../form/NumberField';
+import { WeightField } from '../form/WeightField';
 import { FormContent } from '../layout/FormContent';
 import { SportsField } from './SportsField';
 import { StartingFitnessCard } from './StartingFitnessCard';
-import { WeightField } from './WeightField';
 
 export function ProfileForm({ profile, thresholds }) {
   const { control, formState, getValues, handleSubmit } = useSchemaForm(
@@ -41,7 +41,7 @@ export function ProfileForm({ profile, thresholds }) {
       <WeightField
         control={control}
         units={profile.units}
-        hint="VO₂max uses the latest weight that you synced or checked in on or before each ride. This one applies when there is none."
+        hint="Used for your VO₂max until you sync a weight or type one in a check-in."
       />
       <StartingFitnessCard control={control} />
     </FormContent>

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { parsePreviewValue, weeklyHoursField } from '../../forms/athleteFields';
 import { computeStartingLoad } from '../../metrics/dailyLoad';
 import { SPACING } from '../../theme/layout';
@@ -7,7 +7,6 @@ import { formatNumber } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
-import { FieldRow } from '../form/FieldRow';
 import { NumberField } from '../form/NumberField';
 import { Stat } from '../Stat';
 
@@ -22,26 +21,23 @@ export function StartingFitnessCard({ control }) {
         How much did you train in a typical week before your first activity in Formline? Leave it empty to
         start from zero.
       </AppText>
-      <FieldRow>
-        <NumberField
-          control={control}
-          name="startingWeeklyHours"
-          label="Weekly training"
-          unit="h"
-          allowsDecimals
-        />
-        <Stat
-          label="Starting CTL"
-          value={formatNumber(ctl, 1)}
-          color="ctl"
-          glossaryKey="ctl"
-          style={styles.result}
-        />
-      </FieldRow>
+      <View style={styles.row}>
+        <View style={styles.input}>
+          <NumberField
+            control={control}
+            name="startingWeeklyHours"
+            label="Weekly training"
+            unit="h"
+            allowsDecimals
+          />
+        </View>
+        <Stat label="Fitness CTL" value={formatNumber(ctl, 1)} color="ctl" glossaryKey="ctl" />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { marginTop: SPACING.xl, marginLeft: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
+  input: { flex: 1 },
 });

@@ -10,7 +10,7 @@ export function ThresholdCard({ icon, title, detail, threshold, units, onPress }
   return (
     <Card aria-label={[title, detail, ...spokenStats].filter(Boolean).join(', ')} onPress={onPress}>
       <CardHeader icon={icon} title={title} detail={detail} hasChevron />
-      <StatGrid stats={stats} />
+      <StatGrid stats={stats} hasLongValues />
     </Card>
   );
 }

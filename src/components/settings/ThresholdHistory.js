@@ -10,7 +10,10 @@ export function ThresholdHistory({ thresholds, today, units, onSelect }) {
 
   function formatDetail(threshold) {
     const coversEarlierDates = threshold === thresholds[0] && threshold.effectiveFrom !== EARLIEST_DATE;
-    return joinDetails(threshold === currentThreshold && 'In effect', coversEarlierDates && 'Also before');
+    return joinDetails(
+      threshold === currentThreshold && 'In effect',
+      coversEarlierDates && 'Also for earlier dates',
+    );
   }
 
   return [...thresholds]

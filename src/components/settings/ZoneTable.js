@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { listZoneRanges } from '../../metrics/zones';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
@@ -19,14 +20,15 @@ function formatZoneRange({ low, high }, unit) {
 /** The five zones of `kind`, 'power' or 'hr'. Without `thresholdValue` it shows `emptyMessage`. */
 export function ZoneTable({ kind, title, thresholdName, thresholdValue, emptyMessage }) {
   const { icon, unit } = ZONE_KINDS[kind];
+  const isTextLarge = useIsTextLarge();
   const detail = thresholdName && thresholdValue ? `${thresholdName} ${thresholdValue} ${unit}` : null;
   return (
     <Card>
       <CardHeader icon={icon} title={title} detail={detail} />
       {thresholdValue ? (
-        <View style={styles.rows}>
+        <View style={{ gap: isTextLarge ? SPACING.md : 6 }}>
           {listZoneRanges(kind, thresholdValue).map((range) => (
-            <View key={range.zone} accessible style={styles.row}>
+            <View key={range.zone} accessible style={!isTextLarge && styles.row}>
               <ZoneLabel zone={range.zone} />
               <AppText variant="figureSmall">{formatZoneRange(range, unit)}</AppText>
             </View>
@@ -40,6 +42,5 @@ export function ZoneTable({ kind, title, thresholdName, thresholdValue, emptyMes
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
 });

@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { LOAD_METRICS } from '../../constants/labels';
 import { SPACING } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
+import { formatLoadValue } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { Figure } from '../Figure';
-import { formatLoadValue, LoadMetric } from './LoadMetric';
+import { LoadMetric } from './LoadMetric';
 import { MetricColumns } from './MetricColumns';
 
 const METRICS = Object.keys(LOAD_METRICS);

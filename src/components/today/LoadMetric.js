@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LOAD_METRICS } from '../../constants/labels';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useOverlay } from '../../hooks/useOverlay';
 import { SPACING } from '../../theme/layout';
-import { formatNumber, formatSignedNumber } from '../../utils/formatNumbers';
+import { formatLoadValue, formatNumber } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { Sparkline } from '../charts/Sparkline';
 import { Figure } from '../Figure';
@@ -17,10 +18,6 @@ const CHANGE_DIRECTIONS = {
   1: { icon: 'caret-up', word: 'up' },
 };
 
-export function formatLoadValue(metric, value) {
-  return metric === 'tsb' ? formatSignedNumber(value, 1) : formatNumber(value, 1);
-}
-
 function describeChange(change) {
   const size = formatNumber(Math.abs(change), 1);
   const sign = Math.sign(Number(change.toFixed(1)));
@@ -28,10 +25,12 @@ function describeChange(change) {
   return { icon, size, spokenText: `, ${sign === 0 ? word : `${word} ${size}`} from yesterday` };
 }
 
-/** CTL, ATL or TSB at the start of today, with its change and recent course. A tap explains it. */
+/** CTL, ATL or TSB at the start of today, with its change and recent values. A tap explains it. */
 export function LoadMetric({ metric, load }) {
   const { explainMetric } = useOverlay();
   const { width, fontScale } = useWindowDimensions();
+  // With large text, each metric has the whole width of the card.
+  const isChangeInline = useIsTextLarge() || width >= MIN_INLINE_WIDTH * fontScale;
   const { name, abbreviation } = LOAD_METRICS[metric];
   const value = formatLoadValue(metric, load.startOfDay[metric]);
   const change = load.change && describeChange(load.change[metric]);
@@ -47,11 +46,11 @@ export function LoadMetric({ metric, load }) {
           {abbreviation}
         </AppText>
       </AppText>
-      <View style={[styles.figures, width >= MIN_INLINE_WIDTH * fontScale && styles.inlineFigures]}>
+      <View style={[styles.figures, isChangeInline && styles.inlineFigures]}>
         <Figure value={value} color={metric} />
         {change && (
           <View style={styles.change}>
-            <Icon name={change.icon} size={11} color="onSurfaceTertiary" />
+            <Icon name={change.icon} size={11} color="onSurfaceTertiary" scalesWithText />
             <AppText variant="caption" color="onSurfaceTertiary">
               {change.size}
             </AppText>

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/layout';
 export function MetricColumns({ style, children }) {
   const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.container, !isTextLarge && styles.row, style]}>
+    <View style={[isTextLarge ? styles.stack : styles.row, style]}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={!isTextLarge && styles.column}>
           {child}
@@ -18,7 +18,7 @@ export function MetricColumns({ style, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.md },
-  row: { flexDirection: 'row' },
+  stack: { gap: SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.md },
   column: { flex: 1 },
 });

@@ -11,7 +11,7 @@ export function RecoveryInputTile({ input }) {
   return (
     <View style={styles.tile}>
       <View style={styles.label}>
-        <Icon name={icon} size={12} color="onSurfaceTertiary" />
+        <Icon name={icon} size={12} color="onSurfaceTertiary" scalesWithText />
         <AppText variant="caption" color="onSurfaceTertiary">
           {label}
         </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LOAD_METRICS } from '../../constants/labels';
 import { SPACING } from '../../theme/layout';
 import { formatRecentDate } from '../../utils/formatDates';
-import { formatNumber, formatSignedNumber, joinDetails } from '../../utils/formatNumbers';
+import { formatLoadValue, formatNumber, joinDetails } from '../../utils/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
@@ -16,7 +16,7 @@ import { describeValues } from './Readout';
 function listLoadStats(load, index) {
   return Object.entries(LOAD_METRICS).map(([metric, { name, abbreviation }]) => ({
     label: `${name} ${abbreviation}`,
-    value: (metric === 'tsb' ? formatSignedNumber : formatNumber)(load[metric][index], 1),
+    value: formatLoadValue(metric, load[metric][index]),
     color: metric,
     glossaryKey: metric,
   }));

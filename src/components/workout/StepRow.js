@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatMeasure, joinDetails } from '../../utils/formatNumbers';
@@ -9,18 +10,19 @@ import { Figure } from '../Figure';
 /** A step with its duration and zone. Its first target leads, and the others are alternatives. */
 export function StepRow({ step, units, sport }) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const [mainTarget, ...otherTargets] = step.targets.map((target) => measureTarget(target, units, sport));
   return (
     <View accessible style={styles.row}>
       <View style={[styles.zoneMark, { backgroundColor: colors.zones[step.zone - 1] }]} />
-      <View style={styles.content}>
-        <View style={styles.name}>
+      <View style={[styles.content, !isTextLarge && styles.columns]}>
+        <View style={!isTextLarge && styles.name}>
           <AppText variant="bodyStrong">{step.name}</AppText>
           <AppText variant="caption" color="onSurfaceSecondary">
             {joinDetails(`${step.durationMin} min`, `Z${step.zone}`)}
           </AppText>
         </View>
-        <View style={styles.targets}>
+        <View style={!isTextLarge && styles.targets}>
           {mainTarget && <Figure variant="figureSmall" {...mainTarget} />}
           {otherTargets.map((measure) => (
             <AppText key={measure.unit} variant="caption" color="onSurfaceTertiary">
@@ -36,7 +38,8 @@ export function StepRow({ step, units, sport }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 10 },
   zoneMark: { width: SPACING.xs, borderRadius: RADIUS.pill },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
-  targets: { flexGrow: 1, alignItems: 'flex-end' },
+  content: { flex: 1, gap: SPACING.xs },
+  columns: { flexDirection: 'row' },
+  name: { flex: 1 },
+  targets: { alignItems: 'flex-end' },
 });

@@ -14,8 +14,8 @@ export function WorkoutOverview({ workout, units, profileHeight }) {
   const [target] = steps.find(({ kind }) => kind === 'work').targets;
   const details = joinDetails(
     SPORTS[sport].label,
-    !isRestDay && `${durationMin} min`,
-    `${isRestDay ? 'up to ' : ''}${formatNumber(targetTss)} TSS`,
+    !isRestDay && formatMeasure({ value: durationMin, unit: 'min' }),
+    `${isRestDay ? 'up to ' : ''}${formatMeasure({ value: formatNumber(targetTss), unit: 'TSS' })}`,
     target && formatMeasure(measureTarget(target, units, sport)).replace('–', NON_BREAKING_DASH),
   );
   const title = isRestDay ? `Z1 ${durationMin} min or a day off` : formatWorkoutTitle(workout);

@@ -1,5 +1,5 @@
 import { getUnit } from '../../utils/units';
-import { NumberField } from '../form/NumberField';
+import { NumberField } from './NumberField';
 
 /** The field `weightKg`, typed in `units`. */
 export function WeightField({ control, units, hint }) {

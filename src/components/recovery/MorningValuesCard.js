@@ -1,0 +1,21 @@
+import { formatNumber, MISSING_VALUE } from '../../utils/formatNumbers';
+import { measureWeight } from '../../utils/units';
+import { Card } from '../Card';
+import { CardHeader } from '../CardHeader';
+import { StatGrid } from '../StatGrid';
+
+/** The values of `recovery` that earn no points. Renders nothing when it has none. */
+export function MorningValuesCard({ recovery: { hrvBaseline, restingHr, weightKg }, units }) {
+  const stats = [
+    { label: 'HRV baseline', value: formatNumber(hrvBaseline.meanMs), unit: 'ms', glossaryKey: 'hrv' },
+    { label: 'Resting HR', value: formatNumber(restingHr), unit: 'bpm' },
+    { label: 'Weight', ...measureWeight(weightKg, units) },
+  ].filter(({ value }) => value !== MISSING_VALUE);
+  if (stats.length === 0) return null;
+  return (
+    <Card>
+      <CardHeader icon="sunny-outline" title="This morning" detail="Not scored" />
+      <StatGrid stats={stats} />
+    </Card>
+  );
+}
