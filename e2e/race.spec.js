@@ -27,3 +27,15 @@ test('a removed race leaves the invitation to plan one', async ({ app }) => {
   await app.tapButton('Remove race');
   await expect(app.getByText('Plan for a race')).toBeVisible();
 });
+
+test('a database failure during a save keeps the typed race', async ({ app }) => {
+  await openWithRace(app, '2027-02-11');
+  await app.tapButton('Edit race');
+  await app.fillFields({ 'Race name': 'Spring half' });
+  await app.setDatabaseState('failing');
+  await app.tapButton('Save');
+  await app.getByText(/^Couldn’t save/).waitFor();
+  await app.setDatabaseState('normal');
+  await app.tapButton('Save');
+  await expect(app.getByText('Spring half')).toBeVisible();
+});

@@ -30,6 +30,7 @@ test('backup, restore and Delete all data', async ({ page, app }) => {
 test('a damaged database', async ({ page, app }) => {
   await app.openOnboarded();
   await app.runAction('damageDatabase');
+  await app.setDatabaseState('normal', 'profile');
   await captureState({ app, page }, 'render-failure', 'Something went wrong');
   await page.reload();
   await captureState({ app, page }, 'startup-failure', 'Couldn’t open your data');

@@ -50,7 +50,8 @@ export function RootNavigator({ waitingUrisRef }) {
   const { data: profile, error } = useProfile();
   useForegroundRefresh();
 
-  if (error) throw error;
+  // A failed refresh keeps the loaded profile, and with it every open screen and form.
+  if (error && profile === undefined) throw error;
   if (profile === undefined) return null;
   return (
     <NavigationContainer theme={navigationTheme}>

@@ -1,5 +1,4 @@
-import { formatNumber, MISSING_VALUE } from '../../utils/formatNumbers';
-import { measureWeight } from '../../utils/units';
+import { formatNumber, measureWeight, MISSING_VALUE } from '../../utils/formatNumbers';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { StatGrid } from '../StatGrid';
