@@ -1,4 +1,5 @@
 import * as FileSystem from 'expo-file-system';
+import * as Linking from 'expo-linking';
 import * as SQLite from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createDeviceAdapters } from '../src/adapters/createDeviceAdapters';
@@ -49,6 +50,7 @@ export async function createDevEnvironment() {
     adapters: {
       ...deviceAdapters,
       databaseFile,
+      systemSettings: { openHealthSettings: Linking.openSettings },
       ...(Platform.OS === 'web' && createBrowserAdapters(databaseFile)),
       clock,
       healthSource: { ...fakeHealthSource, requestPermission },

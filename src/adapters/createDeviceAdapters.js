@@ -6,7 +6,6 @@ import * as FileSystem from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
-import * as HealthConnect from 'react-native-health-connect';
 
 import { createAndroidDatePicker } from './androidDatePicker';
 import { createFileAccess } from './fileAccess';
@@ -14,9 +13,11 @@ import { createHash } from './hash';
 import { createIncomingUrls } from './incomingUrls';
 import { createIosDatePicker } from './iosDatePicker';
 import { createShareSheet } from './shareSheet';
-import { createAndroidSystemSettings, createIosSystemSettings } from './systemSettings';
 
-/** Binds the adapters to the phone's libraries. No native call is made until an adapter is used. */
+/**
+ * Binds the adapters that both entry points share to their libraries, all of which Expo Go contains.
+ * No native call is made until an adapter is used.
+ */
 export function createDeviceAdapters() {
   const isIos = Platform.OS === 'ios';
   const fileAccess = createFileAccess({ DocumentPicker, FileSystem, Linking, platform: Platform.OS });
@@ -27,9 +28,6 @@ export function createDeviceAdapters() {
     fileAccess,
     incomingUrls: createIncomingUrls(Linking),
     shareSheet: createShareSheet(Sharing, fileAccess),
-    systemSettings: isIos
-      ? createIosSystemSettings(Linking)
-      : createAndroidSystemSettings(Linking, HealthConnect),
     datePicker: isIos ? createIosDatePicker(DateTimePicker) : createAndroidDatePicker(DateTimePickerAndroid),
   };
 }

@@ -12,8 +12,7 @@ export function useHealthStatus() {
 
 /**
  * A sync that the athlete asked for. Its result is `{ status, sampleCount, importedCount, updatedCount }`,
- * and a failure shows a toast. `isPending` is true during any sync, wherever it started; `status` is
- * 'pending' only during this hook's own, which suits a pull-to-refresh spinner.
+ * and a failure shows a toast. `isPending` is true during any sync, wherever it started.
  */
 export function useHealthSync() {
   const mutation = useServiceMutation(syncHealthData, { mutationKey: SYNC_MUTATION_KEY });

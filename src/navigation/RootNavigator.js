@@ -26,6 +26,9 @@ import { useTheme } from '../theme/ThemeContext';
 import { LaunchListener } from './LaunchListener';
 import { TabNavigator } from './TabNavigator';
 
+// From iOS 26, a swipe anywhere goes back by default, which would take over a drag across a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator();
 
 function createNavigationTheme({ scheme, colors }) {
@@ -55,7 +58,7 @@ export function RootNavigator({ waitingUrisRef }) {
   if (profile === undefined) return null;
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {profile ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

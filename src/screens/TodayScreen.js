@@ -9,21 +9,19 @@ import { TodayCards } from '../components/today/TodayCards';
 import { useCurrentDate } from '../hooks/useCurrentDate';
 import { useHealthStatus, useHealthSync } from '../hooks/useHealth';
 import { useOverlay } from '../hooks/useOverlay';
+import { usePullToSync } from '../hooks/usePullToSync';
 import { useToday } from '../hooks/useToday';
-import { useTheme } from '../theme/ThemeContext';
 import { formatDate } from '../utils/formatDates';
 
 const SKELETON_HEIGHTS = [270, 180, 130];
 
 export function TodayScreen({ navigation }) {
-  const { colors } = useTheme();
   const { showToast } = useOverlay();
   const currentDate = useCurrentDate();
   const today = useToday();
   const healthStatus = useHealthStatus().data;
   const sync = useHealthSync();
-  // A separate mutation, so that only a pull shows the pull-to-refresh spinner.
-  const pullSync = useHealthSync();
+  const pullToSync = usePullToSync(reportSync);
 
   function reportSync({ status }) {
     if (status === 'synced') showToast('Health data refreshed');
@@ -33,16 +31,6 @@ export function TodayScreen({ navigation }) {
   function refreshHealthData() {
     sync.mutate(undefined, { onSuccess: reportSync });
   }
-
-  const refreshControl = (
-    <RefreshControl
-      refreshing={pullSync.status === 'pending'}
-      tintColor={colors.tint}
-      colors={[colors.tint]}
-      progressBackgroundColor={colors.surfaceContainer}
-      onRefresh={() => pullSync.mutate(undefined, { onSuccess: reportSync })}
-    />
-  );
 
   return (
     <Screen>
@@ -55,7 +43,7 @@ export function TodayScreen({ navigation }) {
           onPress={refreshHealthData}
         />
       </TabHeader>
-      <ScrollContent refreshControl={refreshControl}>
+      <ScrollContent refreshControl={<RefreshControl {...pullToSync} />}>
         {healthStatus && today.data && (
           <HealthNotices
             healthStatus={healthStatus}

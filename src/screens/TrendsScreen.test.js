@@ -19,7 +19,7 @@ test('Trends shows its empty state without activities', async () => {
 
 test('the readout starts on the end of today', async () => {
   await openTrends(addRide);
-  expect(await screen.findByRole('slider', { name: /^Fitness and form/ })).toHaveAccessibilityValue({
+  expect(await screen.findByRole('adjustable', { name: /^Fitness and form/ })).toHaveAccessibilityValue({
     text: 'Tue 12 Jan · end of day, Fitness CTL: 2.3, Fatigue ATL: 12.2, Form TSB: −11.9',
   });
 });
@@ -30,7 +30,7 @@ test('the day after today is planned when a race is set', async () => {
     await saveRace(context, { name: 'Spring 10K', date: '2027-03-07' });
   });
   await screen.findByText('Edit race');
-  const chart = screen.getByRole('slider', { name: /^Fitness and form/ });
+  const chart = screen.getByRole('adjustable', { name: /^Fitness and form/ });
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(screen.getByText('Wed 13 Jan · planned')).toBeOnTheScreen();
 });

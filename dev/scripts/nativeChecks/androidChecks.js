@@ -100,6 +100,12 @@ async function createAndroidChecks(projectDirectory) {
         /fun onNewIntent\([^}]*redirectPrivacyIntent\(intent\)[^}]*super\.onNewIntent/,
       );
     },
+    'delivers a launch URL once, including the privacy link'() {
+      assert.match(
+        activitySource,
+        /fun onCreate\([^}]*redirectPrivacyIntent[^}]*intent\.data = null[^}]*super\.onCreate/,
+      );
+    },
     'excludes app storage from cloud backup and device transfer'() {
       assert.equal(application.$['android:allowBackup'], 'false');
       assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');

@@ -30,8 +30,17 @@ function createIosChecks(projectDirectory) {
       assert.ok(linkedPackages.includes('@kingstinct/react-native-healthkit'));
       assert.ok(linkedPackages.includes('react-native-nitro-modules'));
     },
+    'uses the scene life cycle, without which a build from Xcode 27 stops at launch'() {
+      const [scene] =
+        info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+      assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+      assert.match(readText('AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    },
     'excludes the database from backup before React Native starts'() {
-      assert.match(readText('AppDelegate.swift'), /"SQLite".*isExcludedFromBackup = true.*startReactNative/s);
+      assert.match(
+        readText('AppDelegate.swift'),
+        /"SQLite".*isExcludedFromBackup = true.*ReactNativeDelegate\(\)/s,
+      );
     },
     'excludes flags from backup and hides Documents from the Files app'() {
       assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);

@@ -3,8 +3,7 @@ import { useEffect, useRef } from 'react';
 import { RefreshControl } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useHealthSync } from '../../hooks/useHealth';
-import { useTheme } from '../../theme/ThemeContext';
+import { usePullToSync } from '../../hooks/usePullToSync';
 import { useContentStyle } from '../layout/ScrollContent';
 import { ActivityListItem } from './ActivityListItem';
 import { WeekHeader } from './WeekHeader';
@@ -17,9 +16,8 @@ const INITIAL_ITEM_COUNT = 12;
 
 /** The virtualised list of `items` from useActivityIndex. Pulling it down syncs the health store. */
 export function ActivityList({ sport, items, placeholder }) {
-  const { colors } = useTheme();
   const today = useCurrentDate();
-  const sync = useHealthSync();
+  const pullToSync = usePullToSync();
   const listRef = useRef(null);
   useScrollToTop(listRef);
   // A change of filter starts again at the latest activity.
@@ -42,15 +40,7 @@ export function ActivityList({ sport, items, placeholder }) {
       itemLayoutAnimation={COLLAPSE_ANIMATION}
       ListEmptyComponent={placeholder}
       contentContainerStyle={useContentStyle()}
-      refreshControl={
-        <RefreshControl
-          refreshing={sync.status === 'pending'}
-          onRefresh={() => sync.mutate()}
-          tintColor={colors.tint}
-          colors={[colors.tint]}
-          progressBackgroundColor={colors.surfaceContainerHigh}
-        />
-      }
+      refreshControl={<RefreshControl {...pullToSync} />}
     />
   );
 }

@@ -18,18 +18,18 @@ function renderChart({ formatTick, defaultIndex = 2 } = {}) {
       />
     </GestureHandlerRootView>,
   );
-  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(screen.getByRole('adjustable'), 'layout', { nativeEvent: { layout: { width: 300 } } });
 }
 
 function stepCursor(actionName) {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 test('the decrement action moves the readout and the spoken value to the previous point', () => {
   renderChart();
   stepCursor('decrement');
   expect(screen.getByText('20 W')).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '20 watts' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '20 watts' });
 });
 
 test('the cursor stops at the last point', () => {

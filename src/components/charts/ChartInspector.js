@@ -66,7 +66,8 @@ export function ChartInspector({
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // iOS maps no trait to role="slider", so VoiceOver could not step the cursor.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={index === null ? undefined : describePoint(index)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

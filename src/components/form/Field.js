@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 
 /** A label above `children`, with the `error` message below them, or else the `hint`. */
 export function Field({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="onSurfaceSecondary">
@@ -11,7 +13,7 @@ export function Field({ label, hint, error, children }) {
       </AppText>
       {children}
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="statusError">
+        <AppText role="alert" variant="caption" color="statusError">
           {error}
         </AppText>
       )}

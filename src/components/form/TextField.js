@@ -16,7 +16,7 @@ export function TextField({ control, name, label, hint, dependentNames, ...input
       <Input
         ref={ref}
         aria-label={label}
-        accessibilityHint={inputProps.unit}
+        accessibilityHint={error?.message ?? inputProps.unit}
         value={value}
         hasError={Boolean(error)}
         onChangeText={onChange}

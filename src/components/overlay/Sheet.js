@@ -14,7 +14,7 @@ export function Sheet({ onDismiss, children }) {
   const { bottom } = useSafeAreaInsets();
   useAndroidBack(onDismiss);
   return (
-    <View aria-modal role="dialog" style={styles.container} onAccessibilityEscape={onDismiss}>
+    <View accessibilityViewIsModal role="dialog" style={styles.container} onAccessibilityEscape={onDismiss}>
       <Animated.View
         entering={FadeIn.duration(ENTER_MS)}
         exiting={FadeOut.duration(EXIT_MS)}

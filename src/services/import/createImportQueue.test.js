@@ -77,6 +77,14 @@ test('a FIT file over 50 MB is refused after 12 bytes are read', async () => {
   expect(readRange.mock.calls).toEqual([[0, 12]]);
 });
 
+test('a FIT file that the picker reports as over 50 MB is refused without being opened', async () => {
+  const openReader = jest.spyOn(context.fileAccess, 'openReader');
+  const file = { uri: 'content://downloads/42', name: 'large.fit', size: 50 * 1024 * 1024 + 1 };
+  const report = await createImportQueue(context).addFiles([file]);
+  expect(listOutcomes(report)).toEqual([['large.fit', 'File is larger than 50 MB']]);
+  expect(openReader).not.toHaveBeenCalled();
+});
+
 test('DailyLoad is up to date when the import ends', async () => {
   await importBytes(context, { 'ride.fit': buildRideFile(11, { durationSec: 3600, powerW: 250 }) });
   const [firstDay] = await readTable(context, 'DailyLoad');

@@ -143,14 +143,16 @@ async function* readOpenFile(scope, reader, fileName) {
 }
 
 /**
- * Yields a `{ fileName, share }` for each file in the picked `{ uri, name }`, with one of:
+ * Yields a `{ fileName, share }` for each file in the picked `{ uri, name, size }`, with one of:
  * `bytes` of a FIT file; `status` 'skipped' and `isXmlActivity`; `status` 'failed' and `error`.
  * `listener` is `{ onFileStart(fileName), onArchiveOpen(entryCount), passCheckpoint() }`. The only error
  * that propagates is an ImportStoppedError from `passCheckpoint`.
  */
-export async function* readPickedFile(fileAccess, { uri, name }, listener) {
+export async function* readPickedFile(fileAccess, { uri, name, size }, listener) {
   let reader = null;
   try {
+    // Opening a file on Android copies it first.
+    if (isFitPath(name) && size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
     reader = await runWithErrorMessage(IMPORT_ERROR_MESSAGES.cannotOpen, () => fileAccess.openReader(uri));
     yield* readOpenFile({ ...listener, fileAccess, budget: createArchiveBudget(reader.size) }, reader, name);
   } catch (error) {
