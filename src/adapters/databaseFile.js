@@ -1,7 +1,9 @@
 export const DATABASE_NAME = 'formline.db';
 // expo-sqlite's deleteDatabaseAsync leaves these behind, and SQLite would apply them to a new file.
 const SIDECAR_SUFFIXES = ['-wal', '-shm', '-journal'];
-// Without this, expo-sqlite shares one connection between all callers that name the same path.
+// Without this, expo-sqlite shares one connection between all callers that name the same path, and on
+// Android the garbage collection of one caller's object breaks it for the others. App opens its file again
+// whenever Android recreates the activity, such as after a change of text size.
 const UNSHARED = { useNewConnection: true };
 
 /** The app's SQLite file, over expo-sqlite and expo-file-system. Each `uri` is a temporary file's. */
@@ -19,7 +21,7 @@ export function createDatabaseFile(sqlite, { File }) {
   }
 
   return {
-    openConnection: () => sqlite.openDatabaseAsync(DATABASE_NAME),
+    openConnection: () => sqlite.openDatabaseAsync(DATABASE_NAME, UNSHARED),
     openMemoryConnection: () => sqlite.openDatabaseAsync(':memory:', UNSHARED),
     openFileConnection,
 

@@ -26,6 +26,12 @@ test('writeSnapshot binds the decoded path of the URI', async () => {
   expect(connection.runAsync).toHaveBeenCalledWith('VACUUM INTO ?', ['/cache/My App/backup.db']);
 });
 
+test('openConnection opens an unshared connection', async () => {
+  const { databaseFile, sqlite } = createRecordedAdapter();
+  await databaseFile.openConnection();
+  expect(sqlite.openDatabaseAsync).toHaveBeenCalledWith('formline.db', { useNewConnection: true });
+});
+
 test('openFileConnection opens an unshared connection in the directory of the URI', async () => {
   const { databaseFile, sqlite } = createRecordedAdapter();
   await databaseFile.openFileConnection(TEMPORARY_URI);

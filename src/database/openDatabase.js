@@ -1,5 +1,8 @@
 import { migrateSchema } from './migrations';
 
+// After Android recreates the activity, the previous connection can still be finishing a transaction.
+const BUSY_TIMEOUT_MS = 5000;
+
 async function runInTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE');
   try {
@@ -28,6 +31,7 @@ export async function openDatabase(connection) {
   }
 
   try {
+    await connection.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
     await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
     await runInTransaction(connection, migrateSchema);
   } catch (error) {
