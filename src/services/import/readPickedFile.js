@@ -152,7 +152,8 @@ export async function* readPickedFile(fileAccess, { uri, name, size }, listener)
   let reader = null;
   try {
     // Opening a file on Android copies it first.
-    if (isFitPath(name) && size > MAX_FIT_FILE_BYTES) throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
+    if (isFitPath(name) && size > MAX_FIT_FILE_BYTES)
+      throw new UserFacingError(IMPORT_ERROR_MESSAGES.tooLarge);
     reader = await runWithErrorMessage(IMPORT_ERROR_MESSAGES.cannotOpen, () => fileAccess.openReader(uri));
     yield* readOpenFile({ ...listener, fileAccess, budget: createArchiveBudget(reader.size) }, reader, name);
   } catch (error) {
