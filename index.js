@@ -19,7 +19,9 @@ const adapters = {
   ...createDeviceAdapters(),
   databaseFile: createDatabaseFile(SQLite, FileSystem),
   healthSource: isIos ? createHealthKitSource(HealthKit) : createHealthConnectSource(HealthConnect),
-  systemSettings: isIos ? createIosSystemSettings(Linking) : createAndroidSystemSettings(Linking, HealthConnect),
+  systemSettings: isIos
+    ? createIosSystemSettings(Linking)
+    : createAndroidSystemSettings(Linking, HealthConnect),
 };
 
 function Root() {
