@@ -37,7 +37,8 @@ export function SensorFields({ control, activity }) {
             name={name}
             render={({ field }) => (
               <Switch
-                aria-label={label}
+                // The native Switch ignores aria-label.
+                accessibilityLabel={label}
                 value={field.value}
                 onValueChange={field.onChange}
                 trackColor={{ false: colors.onSurfaceTertiary, true: colors.statusSuccess }}
