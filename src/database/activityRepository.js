@@ -3,7 +3,7 @@ import { insertRow, updateRow, updateRows } from './rows';
 const SCORE_COLUMNS = ['tss', 'tssSource', 'intensityFactor', 'vo2maxEst', 'thresholdId'];
 
 /** Converts the integer flags of an Activity row to booleans. */
-export function decodeActivity(row) {
+function decodeActivity(row) {
   return {
     ...row,
     isIndoor: row.isIndoor === 1,

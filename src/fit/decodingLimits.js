@@ -1,6 +1,6 @@
 // The parser retains every decoded value, so memory follows the message and field counts, not the
 // file size. These limits admit 24 h of one-second records with hrv and gps_metadata messages.
-import { iterateDefinitions, iterateParts } from './fileStructure';
+import { iterateDefinitions, iterateParts, MESSAGE_NUMBERS } from './fileStructure';
 
 const LIMITS = {
   partCount: 1000,
@@ -12,7 +12,6 @@ const LIMITS = {
 };
 const COUNT_NAMES = Object.keys(LIMITS);
 
-const MESSAGE_NUMBERS = { session: 18, lap: 19, hr: 132 };
 const MIN_MANUFACTURER_MESSAGE_NUMBER = 0xff00;
 const BYTES_PER_VALUE = 4;
 

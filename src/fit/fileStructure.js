@@ -1,5 +1,7 @@
 // Reads headers and message definitions without decoding a file. A chained file has several parts.
 
+export const MESSAGE_NUMBERS = { fileId: 0, session: 18, lap: 19, hr: 132 };
+
 const SIGNATURE = '.FIT';
 const MIN_HEADER_SIZE = 12;
 const CRC_SIZE = 2;
@@ -9,7 +11,6 @@ const DEVELOPER_FLAG = 0x20;
 const FIELD_DEFINITION_SIZE = 3;
 const TIMESTAMP_FIELD_NUMBER = 253;
 
-const FILE_ID_MESSAGE_NUMBER = 0;
 const FILE_TYPE_FIELD_NUMBER = 0;
 const ACTIVITY_FILE_TYPE = 4;
 const MIN_MANUFACTURER_FILE_TYPE = 0xf7;
@@ -90,7 +91,7 @@ export function* iterateDefinitions(bytes, { start, end }, maxMessageCount) {
 function readFileType(bytes, { start }) {
   if ((bytes[start] & (COMPRESSED_FLAG | DEFINITION_FLAG)) !== DEFINITION_FLAG) return null;
   const { messageNumber, fields, end } = readDefinition(bytes, start);
-  if (messageNumber !== FILE_ID_MESSAGE_NUMBER || bytes[end] !== (bytes[start] & 0x0f)) return null;
+  if (messageNumber !== MESSAGE_NUMBERS.fileId || bytes[end] !== (bytes[start] & 0x0f)) return null;
   let offset = end + 1;
   for (const { number, size } of fields) {
     if (number === FILE_TYPE_FIELD_NUMBER) return size === 1 ? bytes[offset] : null;

@@ -1,5 +1,5 @@
 // Converts one FIT session to a plain activity.
-import { FTP_W } from '../constants/limits';
+import { FTP_W, MAX_RPE } from '../constants/limits';
 import { MS_PER_SEC } from '../constants/time';
 import { isValidStart } from '../metrics/activityTiming';
 import { UserFacingError } from '../utils/UserFacingError';
@@ -35,7 +35,7 @@ function readSport({ session, part }) {
 }
 
 function readRpe(session) {
-  const value = readPositiveNumber(session.workout_rpe, 10 * RPE_SCALE);
+  const value = readPositiveNumber(session.workout_rpe, MAX_RPE * RPE_SCALE);
   return Math.round(value < RPE_SCALE ? value : value / RPE_SCALE) || null;
 }
 

@@ -19,7 +19,7 @@ export function formatDurationInput(durationSec, parts) {
 }
 
 /** Returns the total in whole seconds; null when every part is blank and NaN when one is not a number. */
-export function parseDurationInput(texts) {
+function parseDurationInput(texts) {
   const parts = Object.entries(texts).map(([part, text]) => ({ part, value: parseNumberInput(text) }));
   if (parts.every(({ value }) => value === null)) return null;
   return Math.round(

@@ -1,10 +1,9 @@
 // Zod schemas that turn the text of an input into a number, and the reverse for a form's default values.
 import * as z from 'zod';
+import { WEIGHT_KG } from '../constants/limits';
 import { getUnit } from '../utils/units';
 
 const NUMBER_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const MIN_WEIGHT_KG = 30;
-const MAX_WEIGHT_KG = 200;
 
 /** Reads "72,5", " 72.5 " and "72.5" alike. Returns null for blank text and NaN for other text. */
 export function parseNumberInput(text) {
@@ -44,7 +43,7 @@ export function createRestingHrField({ isOptional } = {}) {
 /** Creates the schema of a weight typed in `units`. Its output is in kg. */
 export function createWeightField(units, { isOptional } = {}) {
   const { label: unit, size } = getUnit('weight', units);
-  const [min, max] = [MIN_WEIGHT_KG, MAX_WEIGHT_KG].map((weightKg) =>
+  const [min, max] = [WEIGHT_KG.min, WEIGHT_KG.max].map((weightKg) =>
     Number(formatWeightInput(weightKg, units)),
   );
   return createNumberField({ label: 'Weight', min, max, unit, isOptional, allowsDecimals: true }).transform(

@@ -14,6 +14,15 @@ export function maskIgnoredSensors(activity) {
   };
 }
 
+/** Returns `stream` without the column of a sensor that the athlete switched off in `activity`. */
+export function maskIgnoredColumns(stream, activity) {
+  return {
+    ...stream,
+    ...(activity.isPowerIgnored && { powerW: null }),
+    ...(activity.isHrIgnored && { hr: null }),
+  };
+}
+
 /**
  * Returns `{ tss, tssSource, intensityFactor, vo2maxEst, thresholdId, zoneSec: { power, hr } }`.
  * `histograms` is null and `bestEfforts` is empty for an activity without a stream.

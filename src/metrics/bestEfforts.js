@@ -4,10 +4,11 @@ export const POWER_DURATIONS_SEC = [
   5, 10, 15, 30, 45, 60, 120, 180, 300, 480, 720, 1200, 1800, 2700, 3600, 5400, 7200,
 ];
 export const RUN_TEST_DURATION_SEC = 720;
-export const RUN_DISTANCES_M = [1000, 5000, 10000, 21098, 42195];
+const RUN_DISTANCES_M = [1000, 5000, 10000, 21098, 42195];
 
 const MAX_GAP_SEC = 30;
 const MAX_RUN_SPEED_MPS = 10;
+const JITTER_WINDOW_SEC = 10;
 
 /** Returns the non-null `values` of each segment. */
 function splitSegments(tSec, values) {
@@ -34,9 +35,17 @@ function accumulatePower(powerW) {
 }
 
 /**
- * Returns prefix sums: element `i` is the distance of the first `i` seconds. A decrease (a reset) and
- * an increase faster than MAX_RUN_SPEED_MPS since the last change (a position jump) count as 0 m.
+ * A position jump is faster than MAX_RUN_SPEED_MPS since the last change, at `changeIndex`, and also over the
+ * last JITTER_WINDOW_SEC. Watches often write one long step after a few short ones, which is not a jump.
  */
+function isPositionJump(distanceM, index, changeIndex) {
+  const stepM = distanceM[index] - distanceM[index - 1];
+  if (stepM <= MAX_RUN_SPEED_MPS * Math.min(index - changeIndex, MAX_GAP_SEC)) return false;
+  const windowM = distanceM[index] - distanceM[Math.max(index - JITTER_WINDOW_SEC, 0)];
+  return Math.max(stepM, windowM) > MAX_RUN_SPEED_MPS * JITTER_WINDOW_SEC;
+}
+
+/** Returns prefix sums: element `i` is the distance of the first `i` seconds, without resets and jumps. */
 function accumulateDistance(distanceM) {
   const totals = [0];
   let stepM = 0;
@@ -44,8 +53,8 @@ function accumulateDistance(distanceM) {
   for (let index = 1; index < distanceM.length; index += 1) {
     stepM = distanceM[index] - distanceM[index - 1];
     if (stepM !== 0) {
-      const maxStepM = MAX_RUN_SPEED_MPS * Math.min(index - changeIndex, MAX_GAP_SEC);
-      if (stepM < 0 || stepM > maxStepM) stepM = 0;
+      if (stepM < 0 || (stepM > MAX_RUN_SPEED_MPS && isPositionJump(distanceM, index, changeIndex)))
+        stepM = 0;
       changeIndex = index;
     }
     totals[index] = totals[index - 1] + stepM;

@@ -72,6 +72,11 @@ describe('findBestEfforts', () => {
     expect(findEffortValue(buildRunStream(getDistanceM), 'time', 1000)).toBe(250);
   });
 
+  test('counts a step of 12 m that follows steps of 2 m', () => {
+    const stream = buildRunStream((tSec) => 20 * Math.floor(tSec / 5) + 2 * (tSec % 5));
+    expect(findEffortValue(stream, 'distance', 720)).toBe(2880);
+  });
+
   test('counts distance that updates only every 5 s', () => {
     expect(
       findEffortValue(

@@ -3,7 +3,7 @@
 import { DAYS_PER_WEEK } from '../constants/time';
 
 export const CTL_DAY_COUNT = 42;
-export const ATL_DAY_COUNT = 7;
+const ATL_DAY_COUNT = 7;
 export const HIGH_FATIGUE_TSB = -30;
 const MAX_LOAD_RATIO = 1.5;
 // One hour of mixed endurance training, at an IF of 0.7.

@@ -27,6 +27,11 @@ function summarizeColumn(column) {
     : { histogram, sum, mean: sum / sampleCount, maximum: histogram.length - 1 };
 }
 
+/** Returns the work of an activity that has no power stream, or null without `avgPowerW`. */
+export function estimateWorkKj({ avgPowerW, movingSec }) {
+  return avgPowerW ? (avgPowerW * movingSec) / JOULES_PER_KJ : null;
+}
+
 function computeElevationGain(altM) {
   let gainM = 0;
   let referenceM = null;

@@ -5,7 +5,7 @@ import { computeMean } from '../utils/numbers';
 export const ROLLING_DAY_COUNT = 28;
 export const MIN_NORMAL_RANGE_COUNT = 7;
 export const SUSTAINABLE_RAMP_RATE = 5;
-export const STEEP_RAMP_RATE = 8;
+const STEEP_RAMP_RATE = 8;
 
 /** Returns, for each day, the maximum of that day and the 27 before it, or null when all are null. */
 export function computeRollingMaximum(values) {

@@ -1,9 +1,9 @@
 // Training stress: one hour at threshold is 100. Sources are tried in order: power, heart rate, pace, RPE.
+import { MAX_RPE } from '../constants/limits';
 import { SEC_PER_HOUR } from '../constants/time';
 import { getSportFtp, getThresholdSpeed } from './thresholds';
 
 const MIN_POWER_COVERAGE = 0.5;
-const MAX_RPE = 10;
 // Drag in water makes the cost of swimming grow with the cube of speed.
 const SWIM_PACE_EXPONENT = 3;
 

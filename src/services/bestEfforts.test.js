@@ -1,14 +1,11 @@
 import { buildRecording } from '../../test/buildRecording';
-import { addActivity, createTestContext } from '../../test/createTestContext';
+import { addActivity } from '../../test/createTestContext';
+import { setUpTestContext } from '../../test/setUpTestContext';
 import { replaceWellnessInputs } from '../database/wellnessRepository';
 import { saveActivity } from './activities/saveActivity';
 import { loadActivityEfforts, loadRangeEfforts } from './bestEfforts';
 
-let context;
-
-beforeEach(async () => {
-  context = await createTestContext();
-});
+const context = setUpTestContext();
 
 async function addRecording(columns, options) {
   const { activity } = await addActivity(context, buildRecording(columns, { movingSec: 1500, ...options }));

@@ -1,15 +1,12 @@
 import { buildTestStream, buildThreshold } from '../../test/builders';
-import { addActivity, createTestContext } from '../../test/createTestContext';
+import { addActivity } from '../../test/createTestContext';
+import { setUpTestContext } from '../../test/setUpTestContext';
 import { changeActivity } from './activities/storeActivity';
 import { runEdit } from './derived/updateDerivedData';
 import { acceptFtpOffer, dismissFtpOffer, loadFtpOffer } from './ftpOffer';
 import { loadThresholds, saveThreshold } from './thresholds';
 
-let context;
-
-beforeEach(async () => {
-  context = await createTestContext();
-});
+const context = setUpTestContext();
 
 async function addEffort(date, powerW, sport = 'ride') {
   const startAt = new Date(`${date}T06:00`).toISOString();

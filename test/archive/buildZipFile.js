@@ -63,13 +63,14 @@ function packEndRecords({ entryCount, size, offset }, { isZip64, comment = '' })
  * Yields the bytes of a ZIP, one entry at a time, so that a large one can be streamed to a file.
  * `entries` is an iterable of `{ path, bytes, isStored }`. An entry's `overrides` replace the `size`,
  * `crc`, `method` or `flags` that are declared for it, and `data` replaces its compressed bytes.
+ * `repeatCount` lists the entry that many times in the directory.
  * `options` are `hasDataDescriptors`, `isZip64` and `comment`.
  */
 export function* iterateZipChunks(entries, options = {}) {
   const { hasDataDescriptors, isZip64 } = options;
   const directoryRecords = [];
   let offset = 0;
-  for (const { path, bytes = '', isStored, overrides, ...given } of entries) {
+  for (const { path, bytes = '', isStored, overrides, repeatCount = 1, ...given } of entries) {
     const content = Buffer.from(bytes);
     const data = given.data ?? (isStored ? content : deflateRawSync(content));
     const entry = {
@@ -84,7 +85,8 @@ export function* iterateZipChunks(entries, options = {}) {
     };
     const descriptor = hasDataDescriptors ? [packFields([4, 0x08074b50]), packSizes(entry)] : [];
     const chunk = Buffer.concat([packLocalHeader(entry, hasDataDescriptors), data, ...descriptor]);
-    directoryRecords.push(packDirectoryRecord(entry, isZip64));
+    const directoryRecord = packDirectoryRecord(entry, isZip64);
+    for (let index = 0; index < repeatCount; index += 1) directoryRecords.push(directoryRecord);
     offset += chunk.length;
     yield chunk;
   }

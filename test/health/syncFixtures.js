@@ -1,4 +1,5 @@
 // Builders for health sync tests. A day offset counts from TEST_NOW's date, 2027-01-12.
+import { syncHealthData } from '../../src/services/health/syncHealthData';
 import { createTestContext, readTable } from '../createTestContext';
 
 /** Returns the ISO instant of a local time. `hour` can be fractional or negative. */
@@ -43,6 +44,13 @@ export async function createSyncContext({ samples = [], workouts = [] } = {}) {
   context.healthSource.setState('granted');
   context.healthSource.setSamples(samples);
   context.healthSource.addWorkouts(workouts);
+  return context;
+}
+
+/** Opens a context like createSyncContext, and runs its first sync. */
+export async function createSyncedContext(storeContents) {
+  const context = await createSyncContext(storeContents);
+  await syncHealthData(context);
   return context;
 }
 

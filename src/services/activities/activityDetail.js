@@ -4,7 +4,7 @@ import { listLaps } from '../../database/lapRepository';
 import { findStream } from '../../database/streamRepository';
 import { listThresholds } from '../../database/thresholdRepository';
 import { getZoneTimes } from '../../database/zoneTimeRepository';
-import { maskIgnoredSensors } from '../../metrics/activityScore';
+import { maskIgnoredColumns, maskIgnoredSensors } from '../../metrics/activityScore';
 import { computeDecoupling } from '../../metrics/decoupling';
 import { findThresholdForDate } from '../../metrics/thresholds';
 
@@ -44,12 +44,8 @@ export function loadActivityStream({ database }, activityId) {
   return database.runRead(async (connection) => {
     const storedStream = await findStream(connection, activityId, CHARTED_COLUMNS);
     if (!storedStream) return null;
-    const { sport, isPowerIgnored, isHrIgnored } = await findActivity(connection, activityId);
-    const stream = {
-      ...storedStream,
-      powerW: isPowerIgnored ? null : storedStream.powerW,
-      hr: isHrIgnored ? null : storedStream.hr,
-    };
-    return { stream, decouplingPercent: computeDecoupling(stream, sport) };
+    const activity = await findActivity(connection, activityId);
+    const stream = maskIgnoredColumns(storedStream, activity);
+    return { stream, decouplingPercent: computeDecoupling(stream, activity.sport) };
   });
 }

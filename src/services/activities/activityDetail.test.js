@@ -1,14 +1,11 @@
 import { buildLaps, buildRecording } from '../../../test/buildRecording';
-import { addActivity, createTestContext } from '../../../test/createTestContext';
+import { addActivity } from '../../../test/createTestContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { applyFtpChanges } from '../thresholds';
 import { loadActivityDetail, loadActivityStream } from './activityDetail';
 import { saveActivity } from './saveActivity';
 
-let context;
-
-beforeEach(async () => {
-  context = await createTestContext();
-});
+const context = setUpTestContext();
 
 async function addRide(columns, changes) {
   const { activity } = await addActivity(context, buildRecording(columns, { laps: buildLaps(2) }));

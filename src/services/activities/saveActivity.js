@@ -6,10 +6,11 @@ import { getProfile } from '../../database/profileRepository';
 import { findStream } from '../../database/streamRepository';
 import { listThresholds } from '../../database/thresholdRepository';
 import { findBestEfforts } from '../../metrics/bestEfforts';
+import { estimateWorkKj } from '../../metrics/streamSummary';
 import { sumValues } from '../../utils/numbers';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { runEdit } from '../derived/updateDerivedData';
-import { changeActivity, estimateWorkKj, findMatchingActivities, storeActivity } from './storeActivity';
+import { changeActivity, findMatchingActivities, storeActivity } from './storeActivity';
 
 const MANUAL_ACTIVITY_FIELDS = {
   source: 'manual',

@@ -1,5 +1,6 @@
 import { buildTestStream } from '../../../test/builders';
-import { addActivity, createTestContext, readTable } from '../../../test/createTestContext';
+import { addActivity, readTable } from '../../../test/createTestContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { saveActivity } from './saveActivity';
 
 const ENTRY = {
@@ -15,13 +16,9 @@ const ENTRY = {
   notes: '',
 };
 
-let context;
+const context = setUpTestContext();
 
-beforeEach(async () => {
-  context = await createTestContext();
-});
-
-async function addAndEdit(overrides, changes) {
+async function addAndEditActivity(overrides, changes) {
   const { activity } = await addActivity(context, overrides);
   return (await saveActivity(context, { activityId: activity.id, changes })).activity;
 }
@@ -45,11 +42,11 @@ test('allowsMatch saves an entry beside its match', async () => {
 
 test('an edit of the RPE ignores an existing match', async () => {
   await addActivity(context, { rpe: 5 });
-  expect(await addAndEdit({}, { rpe: 7 })).toMatchObject({ tss: expect.closeTo(49) });
+  expect(await addAndEditActivity({}, { rpe: 7 })).toMatchObject({ tss: expect.closeTo(49) });
 });
 
 test('a changed start moves the load to its new date', async () => {
-  await addAndEdit({ avgPowerW: 250 }, { startAt: new Date(2027, 0, 10, 10).toISOString() });
+  await addAndEditActivity({ avgPowerW: 250 }, { startAt: new Date(2027, 0, 10, 10).toISOString() });
   expect((await readTable(context, 'DailyLoad')).slice(0, 2)).toMatchObject([
     { date: '2027-01-10', tss: 100 },
     { date: '2027-01-11', tss: 0 },
@@ -57,13 +54,13 @@ test('a changed start moves the load to its new date', async () => {
 });
 
 test('a changed duration recomputes the work', async () => {
-  const activity = await addAndEdit({ avgPowerW: 250 }, { durationSec: 1800, movingSec: 1800 });
+  const activity = await addAndEditActivity({ avgPowerW: 250 }, { durationSec: 1800, movingSec: 1800 });
   expect(activity.workKj).toBe(450);
 });
 
 test('a change of sport to run estimates VO2max from the stored stream', async () => {
   const stream = buildTestStream(1800, { speedMps: 4, distanceM: (second) => second * 4 });
-  const activity = await addAndEdit({ source: 'fit', externalKey: 'file', stream }, { sport: 'run' });
+  const activity = await addAndEditActivity({ source: 'fit', externalKey: 'file', stream }, { sport: 'run' });
   expect(activity.vo2maxEst).toBeCloseTo(53.1, 1);
 });
 

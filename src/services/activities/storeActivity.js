@@ -13,7 +13,7 @@ import { writeHistograms } from '../../database/histogramRepository';
 import { insertLaps } from '../../database/lapRepository';
 import { insertStream } from '../../database/streamRepository';
 import { isRicherActivity, isSameActivity, mergeAthleteInput } from '../../metrics/duplicates';
-import { summarizeStream } from '../../metrics/streamSummary';
+import { estimateWorkKj, summarizeStream } from '../../metrics/streamSummary';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { rescoreActivities } from '../derived/rescoreActivities';
 import { markLoadStale } from '../derived/staleDates';
@@ -44,11 +44,6 @@ async function scoreStoredActivity(transaction, activity) {
 
 function roundMeasure(value) {
   return value ? Math.round(value) : null;
-}
-
-/** Returns the work of an activity that has no power stream, or null without `avgPowerW`. */
-export function estimateWorkKj({ avgPowerW, movingSec }) {
-  return avgPowerW ? (avgPowerW * movingSec) / 1000 : null;
 }
 
 /** Power comes from the stream when there is one; heart rate comes from the source's summary first. */

@@ -1,6 +1,7 @@
 // A backup file is a SQLite database followed by a checksum, because SQLite cannot detect a changed value.
 import { APPLICATION_ID, SCHEMA_VERSION } from '../../database/migrations';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { BACKUP_ERROR_MESSAGES } from './backupErrors';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
@@ -32,8 +33,7 @@ async function copyChunks(hash, reader, writer, byteCount) {
     const chunk = await reader.readRange(offset, Math.min(CHUNK_BYTES, byteCount - offset));
     chunkHashes += await hash.computeSha256(chunk);
     await writer.append(chunk);
-    // File access on a phone resolves as microtasks, so only a timer lets touches and renders through.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return hash.computeSha256(encodeAscii(chunkHashes));
 }

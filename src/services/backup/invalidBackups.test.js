@@ -27,7 +27,7 @@ afterEach(async () => {
 afterAll(() => context.fileAccess.deleteAllFiles());
 
 /** Resolves the error message, or 'accepted' when the file reaches the confirmation. */
-function getOutcome(bytes) {
+function attemptRestore(bytes) {
   return restoreBytes(context, bytes, async () => false).then(
     () => 'accepted',
     ({ message }) => message,
@@ -44,7 +44,7 @@ test.each([
   ['an empty file', ''],
   ['a text file', 'Not a database. '.repeat(100)],
 ])('%s is refused as foreign', async (_, text) => {
-  expect(await getOutcome(text)).toBe(BACKUP_ERROR_MESSAGES.foreign);
+  expect(await attemptRestore(text)).toBe(BACKUP_ERROR_MESSAGES.foreign);
 });
 
 test.each([
@@ -62,17 +62,19 @@ test.each([
   ['damaged', 'a stream without its activity', 'DELETE FROM Activity'],
   ['damaged', 'an unknown sport', "PRAGMA ignore_check_constraints = ON; UPDATE Activity SET sport = 'x'"],
 ])('the reason is %s for a backup with %s', async (reason, _, sql) => {
-  expect(await getOutcome(await editBackup(context, backupBytes, sql))).toBe(BACKUP_ERROR_MESSAGES[reason]);
+  expect(await attemptRestore(await editBackup(context, backupBytes, sql))).toBe(
+    BACKUP_ERROR_MESSAGES[reason],
+  );
 });
 
 test('an edit that keeps the backup valid is accepted', async () => {
-  expect(await getOutcome(await editBackup(context, backupBytes, 'DELETE FROM Lap'))).toBe('accepted');
+  expect(await attemptRestore(await editBackup(context, backupBytes, 'DELETE FROM Lap'))).toBe('accepted');
 });
 
 test('every truncated backup is refused with a reason', () =>
   fc.assert(
     fc.asyncProperty(fc.nat(backupBytes.length - 1), async (byteCount) => {
-      expect(REFUSAL_MESSAGES).toContain(await getOutcome(backupBytes.subarray(0, byteCount)));
+      expect(REFUSAL_MESSAGES).toContain(await attemptRestore(backupBytes.subarray(0, byteCount)));
     }),
     FUZZ_OPTIONS,
   ));
@@ -80,7 +82,7 @@ test('every truncated backup is refused with a reason', () =>
 test('every backup with a mutated byte is refused with a reason', () =>
   fc.assert(
     fc.asyncProperty(fc.nat(), fc.integer({ min: 1, max: 255 }), async (offset, mask) => {
-      expect(REFUSAL_MESSAGES).toContain(await getOutcome(mutateByte(backupBytes, offset, mask)));
+      expect(REFUSAL_MESSAGES).toContain(await attemptRestore(mutateByte(backupBytes, offset, mask)));
     }),
     FUZZ_OPTIONS,
   ));
@@ -90,7 +92,7 @@ test('a database that was mutated before it got its checksum is refused with a r
     fc.asyncProperty(fc.nat(), fc.integer({ min: 1, max: 255 }), async (offset, mask) => {
       const databaseBytes = mutateByte(backupBytes.subarray(0, -64), offset, mask);
       const { uri } = context.fileAccess.writeOriginalFile('mutated.db', databaseBytes);
-      const outcome = await getOutcome(await packDatabaseFile(context, uri));
+      const outcome = await attemptRestore(await packDatabaseFile(context, uri));
       expect([...REFUSAL_MESSAGES, 'accepted']).toContain(outcome);
     }),
     FUZZ_OPTIONS,

@@ -1,17 +1,9 @@
 import { buildTestStream } from '../../../test/builders';
 import { addActivity, createTestContext, readTable } from '../../../test/createTestContext';
-import { writeCheckIn } from '../../database/checkInRepository';
 import { deleteActivity } from '../activities/deleteActivity';
 import { updateProfile } from '../profile';
-import { markWellnessStale } from './staleDates';
-import { refreshDerivedData, runEdit } from './updateDerivedData';
-
-function addCheckIn(context, checkIn) {
-  return runEdit(context, async (transaction) => {
-    await writeCheckIn(transaction, checkIn);
-    await markWellnessStale(transaction, checkIn.date);
-  });
-}
+import { saveCheckIn } from '../today/checkIn';
+import { refreshDerivedData } from './updateDerivedData';
 
 async function readVo2max(context) {
   const [activity] = await readTable(context, 'Activity');
@@ -83,14 +75,14 @@ describe('VO2max', () => {
   test('uses a weight typed before the activity', async () => {
     const context = await createTestContext();
     await addActivity(context, { stream });
-    await addCheckIn(context, { date: '2027-01-03', weightKg: 81 });
+    await saveCheckIn(context, { date: '2027-01-03', changes: { weightKg: 81 } });
     expect(await readVo2max(context)).toBeCloseTo(47);
   });
 
   test('ignores a weight typed after the activity', async () => {
     const context = await createTestContext({ profile: { weightKg: 60 } });
     await addActivity(context, { stream });
-    await addCheckIn(context, { date: '2027-01-12', weightKg: 81 });
+    await saveCheckIn(context, { date: '2027-01-12', changes: { weightKg: 81 } });
     expect(await readVo2max(context)).toBeCloseTo(61);
   });
 });

@@ -1,10 +1,10 @@
-import { getAppState } from '../../database/appStateRepository';
 import { listCheckIns } from '../../database/checkInRepository';
 import { listHealthSamples } from '../../database/healthSampleRepository';
 import { listWeights, replaceWellnessInputs } from '../../database/wellnessRepository';
 import { mergeWellnessInputs, summarizeHealthSamples } from '../../metrics/wellness';
 import { indexItems } from '../../utils/collections';
 import { addDaysToDate, findEarliestDate, getStartOfDate } from '../../utils/dates';
+import { isRecoveryAccessUnavailable } from '../health/syncState';
 
 function findWeightChangeDate(oldWeights, newWeights) {
   for (let index = 0; index < Math.max(oldWeights.length, newWeights.length); index += 1) {
@@ -27,7 +27,7 @@ export async function readSyncedInputs(connection, { fromDate, toDate, today }) 
     getStartOfDate(date).toISOString(),
   );
   const syncedByDate = summarizeHealthSamples(await listHealthSamples(connection, fromAt, toAt));
-  if ((await getAppState(connection, 'healthAccess')) === 'unavailable') {
+  if (await isRecoveryAccessUnavailable(connection)) {
     syncedByDate.set(today, { ...syncedByDate.get(today), hrvMs: null, sleepMin: null });
   }
   return syncedByDate;

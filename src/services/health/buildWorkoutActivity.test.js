@@ -14,7 +14,7 @@ function buildWorkout(overrides) {
   return { ...defaults, startAt: getInstant(0), endAt: getInstant(3600), ...overrides };
 }
 
-function buildActivity(workoutOverrides, series) {
+function convertWorkout(workoutOverrides, series) {
   return buildWorkoutActivity(buildWorkout(workoutOverrides), {
     hr: [],
     powerW: [],
@@ -25,7 +25,7 @@ function buildActivity(workoutOverrides, series) {
 
 describe('buildWorkoutActivity', () => {
   test('a workout without samples has no stream and no distance', () => {
-    expect(buildActivity()).toMatchObject({
+    expect(convertWorkout()).toMatchObject({
       externalKey: 'w1',
       movingSec: 3600,
       distanceM: null,
@@ -34,53 +34,59 @@ describe('buildWorkoutActivity', () => {
   });
 
   test('overlapping pauses are subtracted from movingSec once', () => {
-    const activity = buildActivity({ pauses: [buildPause(900, 1500), buildPause(600, 1200)] });
+    const activity = convertWorkout({ pauses: [buildPause(900, 1500), buildPause(600, 1200)] });
     expect(activity).toMatchObject({ durationSec: 3600, movingSec: 2700 });
   });
 
   test('the stream has no samples during a pause', () => {
-    const { stream } = buildActivity({ pauses: [buildPause(600, 1200)] }, { hr: [buildPoint(0, 3600, 140)] });
+    const { stream } = convertWorkout(
+      { pauses: [buildPause(600, 1200)] },
+      { hr: [buildPoint(0, 3600, 140)] },
+    );
     expect(stream.tSec.slice(599, 601)).toEqual([599, 1200]);
   });
 
   test('the timer time of the store is used when it is plausible', () => {
-    expect(buildActivity({ movingSec: 3300.4 }).movingSec).toBe(3300);
+    expect(convertWorkout({ movingSec: 3300.4 }).movingSec).toBe(3300);
   });
 
   test('a timer time more than 5% above elapsed time is ignored', () => {
-    expect(buildActivity({ movingSec: 4000 }).movingSec).toBe(3600);
+    expect(convertWorkout({ movingSec: 4000 }).movingSec).toBe(3600);
   });
 
   test('a condensed sample fills every second of its interval', () => {
-    const { stream } = buildActivity({}, { powerW: [buildPoint(0, 2700, 200), buildPoint(2700, 3600, 300)] });
+    const { stream } = convertWorkout(
+      {},
+      { powerW: [buildPoint(0, 2700, 200), buildPoint(2700, 3600, 300)] },
+    );
     expect(stream.powerW.filter((powerW) => powerW === 200)).toHaveLength(2700);
   });
 
   test('an instantaneous sample is held for 30 s', () => {
-    const { stream } = buildActivity({}, { hr: [buildPoint(10, 10, 150)] });
+    const { stream } = convertWorkout({}, { hr: [buildPoint(10, 10, 150)] });
     expect(stream.hr.filter((hr) => hr === 150)).toHaveLength(30);
   });
 
   test('distance samples in any order accumulate into the stream and the total', () => {
-    const activity = buildActivity({}, { distanceM: [buildPoint(100, 200, 400), buildPoint(0, 100, 300)] });
+    const activity = convertWorkout({}, { distanceM: [buildPoint(100, 200, 400), buildPoint(0, 100, 300)] });
     expect([activity.distanceM, activity.stream.distanceM[150]]).toEqual([700, 500]);
   });
 
   test('a sample that holds the total distance is not added to the detailed samples', () => {
     const distanceM = [buildPoint(0, 3600, 10_000), buildPoint(0, 60, 170)];
-    expect(buildActivity({}, { distanceM }).distanceM).toBe(10_000);
+    expect(convertWorkout({}, { distanceM }).distanceM).toBe(10_000);
   });
 
   test('a total distance alone produces no pace stream', () => {
-    expect(buildActivity({}, { distanceM: [buildPoint(0, 3600, 10_000)] }).stream).toBeNull();
+    expect(convertWorkout({}, { distanceM: [buildPoint(0, 3600, 10_000)] }).stream).toBeNull();
   });
 
   test('a whole-day distance sample is ignored', () => {
-    expect(buildActivity({}, { distanceM: [buildPoint(-3600, 80_000, 15_000)] }).distanceM).toBeNull();
+    expect(convertWorkout({}, { distanceM: [buildPoint(-3600, 80_000, 15_000)] }).distanceM).toBeNull();
   });
 
   test('a distance sample that crosses the start counts pro rata', () => {
-    expect(buildActivity({}, { distanceM: [buildPoint(-15, 45, 200)] }).distanceM).toBe(150);
+    expect(convertWorkout({}, { distanceM: [buildPoint(-15, 45, 200)] }).distanceM).toBe(150);
   });
 });
 

@@ -1,3 +1,4 @@
+import { WEIGHT_KG } from '../../constants/limits';
 import { MS_PER_SEC, SEC_PER_HOUR } from '../../constants/time';
 import { deleteHealthSamples, writeHealthSamples } from '../../database/healthSampleRepository';
 import { findEarliestDate, getStartOfDate, toLocalDate } from '../../utils/dates';
@@ -5,12 +6,17 @@ import { markWellnessStale } from '../derived/staleDates';
 
 const MAX_SLEEP_MS = 24 * SEC_PER_HOUR * MS_PER_SEC;
 // Any app can write to the health store. A value outside these bounds is an error, not a measurement.
-const VALUE_RANGES = { hrvSdnn: [1, 500], hrvRmssd: [1, 500], restingHr: [20, 150], weight: [30, 200] };
+const VALUE_RANGES = {
+  hrvSdnn: { min: 1, max: 500 },
+  hrvRmssd: { min: 1, max: 500 },
+  restingHr: { min: 20, max: 150 },
+  weight: WEIGHT_KG,
+};
 
 function isPlausibleSample({ metric, startAt, endAt, value }) {
   if (metric === 'sleep') return endAt > startAt && Date.parse(endAt) - Date.parse(startAt) <= MAX_SLEEP_MS;
-  const [minimum, maximum] = VALUE_RANGES[metric];
-  return value >= minimum && value <= maximum;
+  const { min, max } = VALUE_RANGES[metric];
+  return value >= min && value <= max;
 }
 
 function findEarliestStartDate(samples) {

@@ -9,6 +9,7 @@ import {
   buildSleepSample,
   buildWorkout,
   createSyncContext,
+  createSyncedContext,
   findWellnessDay,
   getLocalInstant,
 } from '../../../test/health/syncFixtures';
@@ -19,25 +20,18 @@ import { syncHealthData } from './syncHealthData';
 const EIGHT_HOUR_NIGHT = buildSleepSample('s1', 0, -2, 6);
 const listSampleKeys = async (context) => (await readTable(context, 'HealthSample')).map(({ key }) => key);
 
-async function createSyncedContext(samples) {
-  const context = await createSyncContext({ samples });
-  await syncHealthData(context);
-  return context;
-}
-
 afterEach(() => jest.useRealTimers());
 
 describe('samples', () => {
   test('the first sync reads 90 days', async () => {
-    const context = await createSyncedContext([
-      buildPointSample('a', -90, 'weight', 70),
-      buildPointSample('b', -91, 'weight', 70),
-    ]);
+    const context = await createSyncedContext({
+      samples: [buildPointSample('a', -90, 'weight', 70), buildPointSample('b', -91, 'weight', 70)],
+    });
     expect(await listSampleKeys(context)).toEqual(['a']);
   });
 
   test('an edit of a stored sample that is older than 90 days replaces it', async () => {
-    const context = await createSyncedContext([buildPointSample('a', 0, 'weight', 70)]);
+    const context = await createSyncedContext({ samples: [buildPointSample('a', 0, 'weight', 70)] });
     context.clock.setNow(getLocalInstant(100, 9));
     await syncHealthData(context);
     // Health Connect reports the edits of records of any age.
@@ -77,10 +71,9 @@ describe('samples', () => {
   });
 
   test('two apps that each write sleep for 23:00–05:00 give 360 minutes', async () => {
-    const context = await createSyncedContext([
-      buildSleepSample('a', 0, -1, 5),
-      buildSleepSample('b', 0, -1, 5, 'com.example.ring'),
-    ]);
+    const context = await createSyncedContext({
+      samples: [buildSleepSample('a', 0, -1, 5), buildSleepSample('b', 0, -1, 5, 'com.example.ring')],
+    });
     expect((await findWellnessDay(context)).sleepMin).toBe(360);
   });
 
@@ -88,23 +81,21 @@ describe('samples', () => {
     const sdnnSamples = Array.from({ length: 30 }, (_, index) =>
       buildPointSample(`h${index}`, index - 30, 'hrvSdnn', 60),
     );
-    const context = await createSyncedContext([
-      ...sdnnSamples,
-      buildPointSample('r', 0, 'hrvRmssd', 35),
-      EIGHT_HOUR_NIGHT,
-    ]);
+    const context = await createSyncedContext({
+      samples: [...sdnnSamples, buildPointSample('r', 0, 'hrvRmssd', 35), EIGHT_HOUR_NIGHT],
+    });
     expect(await findWellnessDay(context)).toMatchObject({ hrvMs: 35, hrvKind: 'rmssd', recoveryScore: 100 });
   });
 
   test('a night that arrives two weeks late reaches its own date', async () => {
-    const context = await createSyncedContext([EIGHT_HOUR_NIGHT]);
+    const context = await createSyncedContext({ samples: [EIGHT_HOUR_NIGHT] });
     context.healthSource.addSamples([buildSleepSample('late', -14, -1, 6)]);
     await syncHealthData(context);
     expect((await findWellnessDay(context, '2026-12-29')).sleepMin).toBe(420);
   });
 
   test('a sync after six months without one leaves no gap', async () => {
-    const context = await createSyncedContext([]);
+    const context = await createSyncedContext();
     context.healthSource.addSamples([buildPointSample('a', 10, 'weight', 70)]);
     context.clock.setNow(new Date(getLocalInstant(180, 8)));
     await syncHealthData(context);
@@ -112,7 +103,7 @@ describe('samples', () => {
   });
 
   test('a sample that is deleted in the store leaves its date', async () => {
-    const context = await createSyncedContext([buildPointSample('a', -20, 'weight', 70)]);
+    const context = await createSyncedContext({ samples: [buildPointSample('a', -20, 'weight', 70)] });
     context.healthSource.deleteRecord('a');
     await syncHealthData(context);
     expect(await findWellnessDay(context, '2026-12-23')).toBeNull();
@@ -120,14 +111,14 @@ describe('samples', () => {
 
   test('deleting a record removes all of its parts and no other record', async () => {
     const keys = ['s1#0', 's1#12', 's10#0', 's1-a'];
-    const context = await createSyncedContext(keys.map((key) => buildSleepSample(key, 0, 0, 6)));
+    const context = await createSyncedContext({ samples: keys.map((key) => buildSleepSample(key, 0, 0, 6)) });
     context.healthSource.deleteRecord('s1');
     await syncHealthData(context);
     expect(await listSampleKeys(context)).toEqual(['s1-a', 's10#0']);
   });
 
   test('a sample that is edited to a later date leaves its old date', async () => {
-    const context = await createSyncedContext([buildPointSample('a', -20, 'weight', 70)]);
+    const context = await createSyncedContext({ samples: [buildPointSample('a', -20, 'weight', 70)] });
     context.healthSource.addSamples([buildPointSample('a', -1, 'weight', 71)]);
     await syncHealthData(context);
     const weighedDays = (await readTable(context, 'WellnessDay')).filter(({ weightKg }) => weightKg);
@@ -135,19 +126,21 @@ describe('samples', () => {
   });
 
   test('implausible samples are skipped', async () => {
-    const context = await createSyncedContext([
-      buildPointSample('a', 0, 'hrvSdnn', 0),
-      buildPointSample('b', 0, 'weight', 7200),
-      buildSleepSample('c', 0, -30, 6),
-      buildPointSample('d', 0, 'restingHr', 48),
-    ]);
+    const context = await createSyncedContext({
+      samples: [
+        buildPointSample('a', 0, 'hrvSdnn', 0),
+        buildPointSample('b', 0, 'weight', 7200),
+        buildSleepSample('c', 0, -30, 6),
+        buildPointSample('d', 0, 'restingHr', 48),
+      ],
+    });
     expect(await listSampleKeys(context)).toEqual(['d']);
   });
 });
 
 describe('permission', () => {
   test('a denial leaves synced sleep out of today and keeps the samples', async () => {
-    const context = await createSyncedContext([EIGHT_HOUR_NIGHT]);
+    const context = await createSyncedContext({ samples: [EIGHT_HOUR_NIGHT] });
     context.healthSource.setState('denied');
 
     expect((await syncHealthData(context)).status).toBe('unavailable');
@@ -156,7 +149,7 @@ describe('permission', () => {
   });
 
   test('a new grant brings synced sleep back into today', async () => {
-    const context = await createSyncedContext([EIGHT_HOUR_NIGHT]);
+    const context = await createSyncedContext({ samples: [EIGHT_HOUR_NIGHT] });
     for (const state of ['denied', 'granted']) {
       context.healthSource.setState(state);
       await syncHealthData(context);
@@ -174,7 +167,7 @@ describe('permission', () => {
 
 describe('failure', () => {
   test('a timeout says so and keeps the score of today', async () => {
-    const context = await createSyncedContext([EIGHT_HOUR_NIGHT]);
+    const context = await createSyncedContext({ samples: [EIGHT_HOUR_NIGHT] });
     context.healthSource.setState('slow');
     jest.useFakeTimers();
 
@@ -187,7 +180,7 @@ describe('failure', () => {
   });
 
   test('the error of a failed read is kept until a sync succeeds', async () => {
-    const context = await createSyncedContext([]);
+    const context = await createSyncedContext();
     context.healthSource.setState('failing');
     await expect(syncHealthData(context)).rejects.toThrow();
     expect((await loadHealthStatus(context)).lastError).toBe(

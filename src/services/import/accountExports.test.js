@@ -1,10 +1,10 @@
 import { buildGarminExport, buildHistory, buildStravaExport } from '../../../test/archive/buildExports';
 import { importBytes } from '../../../test/archive/importFixtures';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { createTestContext, readTable } from '../../../test/createTestContext';
 
 const ACTIVITY_COUNT = 365;
-const context = setUpImportContext();
+const context = setUpTestContext();
 const history = buildHistory({
   count: ACTIVITY_COUNT,
   firstStart: new Date(2022, 0, 12, 9),

@@ -7,12 +7,12 @@ import {
   listOutcomes,
   writePickedFiles,
 } from '../../../test/archive/importFixtures';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { listZipEntries } from './archive/zipDirectory';
 import { IMPORT_ERROR_MESSAGES } from './importErrors';
 
 const MB = 1024 * 1024;
-const context = setUpImportContext();
+const context = setUpTestContext();
 const RIDE = { path: 'ride.fit', bytes: buildRideFile(5) };
 
 function padRide(byteCount) {
@@ -24,7 +24,7 @@ function nestArchive(depth) {
 }
 
 function buildEmptyEntries(count) {
-  return Array.from({ length: count }, (_, index) => ({ path: String(index), isStored: true }));
+  return [{ path: 'empty', isStored: true, repeatCount: count }];
 }
 
 async function importFile(bytes) {

@@ -1,4 +1,5 @@
 import { deleteUnfinishedImportJobs } from '../../database/importJobRepository';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { runEdit } from '../derived/updateDerivedData';
 import { createImportProgress } from './createImportProgress';
 import { ImportStoppedError } from './importErrors';
@@ -29,11 +30,10 @@ export function createImportQueue(context, onChange) {
     return report;
   }
 
-  // File reads on a phone resolve as microtasks, so only a timer lets touches and renders through.
   async function passCheckpoint() {
     if (performance.now() - lastCheckpointMs >= CHECKPOINT_INTERVAL_MS) {
       publishReport();
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastCheckpointMs = performance.now();
     }
     if (status === 'stopping') throw new ImportStoppedError('The import was stopped');

@@ -9,12 +9,12 @@ import {
   listOutcomes,
   writePickedFiles,
 } from '../../../test/archive/importFixtures';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { readTable } from '../../../test/createTestContext';
 import { buildFitFile } from '../../../test/fit/buildFitFile';
 import { createImportQueue } from './createImportQueue';
 
-const context = setUpImportContext();
+const context = setUpTestContext();
 const THREE_RIDES = { 'a.fit': buildRideFile(5), 'b.fit': buildRideFile(6), 'c.fit': buildRideFile(7) };
 
 /** Runs `action` when FIT file number `fileNumber` is hashed, which precedes its parse. */

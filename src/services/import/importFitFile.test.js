@@ -1,10 +1,10 @@
 import { buildRideFile, buildTriathlonFile, corruptBytes } from '../../../test/archive/importFixtures';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { readTable } from '../../../test/createTestContext';
 import { deleteActivityRow } from '../../database/activityRepository';
 import { importFitFile } from './importFitFile';
 
-const context = setUpImportContext();
+const context = setUpTestContext();
 const watchFile = buildRideFile(5, { durationSec: 3600, powerW: null, hr: 140 });
 const headUnitFile = buildRideFile(5, { startAt: new Date(2027, 0, 5, 10, 4), durationSec: 3420 });
 

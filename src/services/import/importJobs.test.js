@@ -1,12 +1,12 @@
 import { buildZipFile } from '../../../test/archive/buildZipFile';
 import { buildRideFile, importBytes } from '../../../test/archive/importFixtures';
 import { interruptImport } from '../../../test/archive/interruptImport';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { readTable } from '../../../test/createTestContext';
 import { startApp } from '../startApp';
 import { dismissInterruptionNotice, loadInterruptedFileName } from './importJobs';
 
-const context = setUpImportContext();
+const context = setUpTestContext();
 const entries = [6, 7, 8].map((day) => ({ path: `${day}.fit`, bytes: buildRideFile(day) }));
 const FILES = {
   'first.fit': buildRideFile(5),

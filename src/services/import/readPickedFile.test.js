@@ -2,10 +2,10 @@ import { deflateRawSync, gzipSync } from 'node:zlib';
 import { buildStravaExport } from '../../../test/archive/buildExports';
 import { buildZipFile } from '../../../test/archive/buildZipFile';
 import { buildRideFile, corruptBytes, importBytes, listOutcomes } from '../../../test/archive/importFixtures';
-import { setUpImportContext } from '../../../test/archive/setUpImportContext';
+import { setUpTestContext } from '../../../test/setUpTestContext';
 import { buildFitFile } from '../../../test/fit/buildFitFile';
 
-const context = setUpImportContext();
+const context = setUpTestContext();
 const RIDE = { path: 'ride.fit', bytes: buildRideFile(5) };
 
 function importZip(entries, options) {

@@ -1,19 +1,15 @@
 import { createTestContext, readTable } from '../../../test/createTestContext';
-import { seedToday } from '../../../test/seedToday';
+import { createSyncedContext } from '../../../test/health/syncFixtures';
 import { buildCalibratedSamples, READY_NIGHT } from '../../../test/todayFixtures';
 import { loadCheckIn, saveCheckIn } from './checkIn';
 import { loadToday } from './loadToday';
 
 const TODAY = '2027-01-12';
 
-async function createSyncedContext() {
-  const context = await createTestContext();
-  await seedToday(context, { samples: buildCalibratedSamples(READY_NIGHT) });
-  return context;
-}
+const SAMPLES = buildCalibratedSamples(READY_NIGHT);
 
 test('loadCheckIn keeps typed and synced values apart', async () => {
-  const context = await createSyncedContext();
+  const context = await createSyncedContext({ samples: SAMPLES });
   await saveCheckIn(context, { date: '2027-01-10', changes: { sleepMin: 300 } });
   expect(await loadCheckIn(context, '2027-01-10')).toMatchObject({
     typed: { hrvMs: null, sleepMin: 300 },
@@ -22,13 +18,13 @@ test('loadCheckIn keeps typed and synced values apart', async () => {
 });
 
 test('a typed value replaces the synced one in the score', async () => {
-  const context = await createSyncedContext();
+  const context = await createSyncedContext({ samples: SAMPLES });
   await saveCheckIn(context, { date: TODAY, changes: { sleepMin: 240 } });
   expect((await loadToday(context)).recovery).toMatchObject({ sleepMin: 240, score: 79 });
 });
 
 test('a cleared value returns to the synced one', async () => {
-  const context = await createSyncedContext();
+  const context = await createSyncedContext({ samples: SAMPLES });
   await saveCheckIn(context, { date: TODAY, changes: { sleepMin: 240 } });
   await saveCheckIn(context, { date: TODAY, changes: { sleepMin: null } });
   expect((await loadToday(context)).recovery.sleepMin).toBe(480);

@@ -7,7 +7,7 @@ const XML_ACTIVITY_PATTERN = /\.(gpx|tcx)(\.gz)?$/i;
 const ROUTE_PATTERN = /(^|\/)routes\//i;
 
 /** Returns whether `path` is macOS metadata, which repeats the name of the file that it describes. */
-export function isSidecarPath(path) {
+function isSidecarPath(path) {
   return SIDECAR_PATTERN.test(path);
 }
 

@@ -1,17 +1,12 @@
-// Situations that other training tools get wrong, from file bytes to TSS.
-import { parseFixture } from '../../test/fit/parseFixture';
-import { summarizeStream } from '../metrics/streamSummary';
-import { computeTrainingStress } from '../metrics/tss';
-import { sumValues } from '../utils/numbers';
+// Situations that other training tools get wrong, from file bytes to the stored activity.
+import { createTestContext } from '../../../test/createTestContext';
+import { buildFitFile } from '../../../test/fit/buildFitFile';
+import { importFitFile } from './importFitFile';
 
-const THRESHOLD = { ftpW: 250, thresholdHr: 170, runThresholdPaceSecPerKm: 300 };
-
-async function scoreFixture(options) {
-  const activity = await parseFixture({ durationSec: 3600, ...options });
-  const { avgPowerW, normPowerW, powerHistogram } = summarizeStream(activity.stream, activity.sport);
-  const powerSampleCount = powerHistogram && sumValues(powerHistogram);
-  const stress = computeTrainingStress({ ...activity, normPowerW }, THRESHOLD, powerSampleCount);
-  return { movingSec: activity.movingSec, avgPowerW, normPowerW, ...stress };
+async function importFixture(options) {
+  const context = await createTestContext({ threshold: { runThresholdPaceSecPerKm: 300 } });
+  const { activities } = await importFitFile(context, buildFitFile(options));
+  return activities[0];
 }
 
 function matchTenths(value) {
@@ -50,6 +45,12 @@ test.each([
     { sport: 'run', speedMps: 1000 / 360 },
     { tss: matchTenths(69.4), tssSource: 'pace' },
   ],
+  [
+    'an hour without sensors has TSS 49 from the RPE of 7 in its file',
+    { rpe: 7 },
+    { tss: matchTenths(49), tssSource: 'rpe' },
+  ],
+  ['an hour without sensors or RPE is unrated', {}, { tss: 0, tssSource: 'rpe', rpe: null }],
 ])('%s', async (_, options, expected) => {
-  expect(await scoreFixture(options)).toMatchObject(expected);
+  expect(await importFixture(options)).toMatchObject(expected);
 });
