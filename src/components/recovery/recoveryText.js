@@ -44,31 +44,33 @@ function joinFindings(findings) {
   return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
 }
 
-function listInputNames({ inputs }) {
-  return Object.keys(inputs).filter((name) => inputs[name]);
+/** Lists the findings of the present inputs, each with the `name` of its input. */
+function listFindings(recovery) {
+  const names = Object.keys(recovery.inputs).filter((name) => recovery.inputs[name]);
+  return names.map((name) => ({ name, ...getFinding(recovery, name) }));
 }
 
-/** Returns the advice that follows the reason. It concedes the poor findings that a ready day's reason names. */
+/** Lists the poor findings to report. Fatigue is normal in training, so it is left out of a ready day. */
+function listPoorFindings(recovery) {
+  return listFindings(recovery).filter(
+    ({ name, isGood }) => !isGood && !(name === 'tsb' && recovery.band === 'ready'),
+  );
+}
+
+/** Returns the advice that follows the reason, or undefined for the unknown band. */
 export function describeAdvice(recovery) {
-  const findings = listInputNames(recovery).map((name) => getFinding(recovery, name));
-  const goodCount = findings.filter(({ isGood }) => isGood).length;
-  const namesPoorFinding = goodCount < Math.min(FINDING_COUNT, findings.length);
-  return recovery.band === 'ready' && namesPoorFinding
-    ? 'You can still go hard.'
-    : BANDS[recovery.band].advice;
+  const isReadyDespiteFindings = recovery.band === 'ready' && listPoorFindings(recovery).length > 0;
+  return isReadyDespiteFindings ? 'You can still go hard.' : BANDS[recovery.band].advice;
 }
 
-/** Returns the reason for the band: its poor inputs, unless two good ones have made it ready. */
+/** Returns the reason for the band: its poor findings, after as many good ones as fill the sentence. */
 export function describeRecovery(recovery) {
-  const { band } = recovery;
-  if (band === 'unknown') return 'A score needs sleep, an HRV baseline or an activity.';
-  const names = listInputNames(recovery);
-  const findings = names.map((name) => getFinding(recovery, name));
-  if (names.length === 1) return `${SOLE_INPUT_PREFIXES[names[0]]}: ${findings[0].text}.`;
+  if (recovery.band === 'unknown') return 'A score needs sleep, an HRV baseline or an activity.';
+  const findings = listFindings(recovery);
+  if (findings.length === 1) return `${SOLE_INPUT_PREFIXES[findings[0].name]}: ${findings[0].text}.`;
 
   const goodFindings = findings.filter(({ isGood }) => isGood);
-  const isClearlyReady = band === 'ready' && goodFindings.length >= FINDING_COUNT;
-  const poorFindings = isClearlyReady ? [] : findings.filter(({ isGood }) => !isGood);
+  const poorFindings = listPoorFindings(recovery);
   const goodCount = Math.max(0, FINDING_COUNT - poorFindings.length);
   const sentence = [goodFindings.slice(0, goodCount), poorFindings]
     .map(joinFindings)

@@ -9,6 +9,7 @@ function buildRecovery(hrvMs, sleepMin, tsb) {
 
 test.each([
   [64, 450, -14, 'HRV is above your baseline and you slept well.'],
+  [52, 420, 19, 'You slept well, but HRV is below your baseline.'],
   [60, 480, -35, 'HRV is near your baseline, but you’re carrying heavy fatigue.'],
   [52, 300, 10, 'HRV is below your baseline and you’re short of sleep.'],
   [40, 200, -20, 'HRV is well below your baseline, you’re short of sleep and you’re carrying fatigue.'],
