@@ -4,7 +4,7 @@ import { computeMean } from '../utils/numbers';
 import { HIGH_FATIGUE_TSB } from './dailyLoad';
 import { describeReason } from './recommendationReason';
 import { listScales, listTssRates } from './workoutScale';
-import { buildWorkout, computeTemplateTss } from './workoutSteps';
+import { buildWorkout, computeTemplateTss, sumStepTss } from './workoutSteps';
 
 export const CAP_DAY_COUNT = 7;
 export const SPORT_DAY_COUNT = 14;
@@ -12,6 +12,8 @@ const CAP_FACTOR = 1.2;
 const MIN_TARGET_TSS = 20;
 // A planned TSS that is nearer to 0 than to the minimum target is a rest day.
 const TAPER_REST_TSS = MIN_TARGET_TSS / 2;
+// Heart rate and pace score an activity's mean, which gives a few percent less than the sum of its steps.
+const COMPLETED_SHARE = 0.9;
 const FRESH_TSB = 5;
 const BAND_TEMPLATES = { ready: 'intervals', moderate: 'tempo', easy: 'endurance', rest: 'rest' };
 
@@ -90,4 +92,10 @@ export function recommendWorkout({
 /** Returns true once `todayTss` reaches `targetTss`, both rounded as the athlete sees them. */
 export function isTargetReached(todayTss, targetTss) {
   return Math.round(todayTss) >= Math.round(targetTss);
+}
+
+/** Returns true once `todayTss` is what the required steps score, which can be a little below the target. */
+export function areStepsCompleted(todayTss, { steps, scale, sport }) {
+  const requiredSteps = steps.filter(({ kind }) => kind !== 'optional');
+  return todayTss >= COMPLETED_SHARE * sumStepTss(requiredSteps, listTssRates(scale, sport));
 }

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
+import { computeMean } from '../utils/numbers';
 import {
+  areStepsCompleted,
   computeLoadCap,
   isTargetReached,
   recommendWorkout,
@@ -202,6 +204,22 @@ describe.each([
       const hasOptionalTime = workout.steps.at(-1).kind === 'optional';
       expect(workout.reason.includes('optional')).toBe(hasOptionalTime);
       expect(hasOptionalTime && sumWorkMinutes(workout) > shortestWorkMin[band]).toBe(false);
+    });
+  });
+
+  test('is completed by its required steps, even when scored by their mean intensity', () => {
+    checkWorkouts([...TRAINING_BANDS, 'rest'], (workout) => {
+      const steps = listRequiredSteps(workout);
+      const minuteFactors = steps.flatMap((step) => Array(step.durationMin).fill(factors[step.zone - 1]));
+      const meanTss = (minuteFactors.length / 60) * computeMean(minuteFactors) ** exponent * 100;
+      // Power is scored by NP, which is never below the sum of the steps.
+      expect(areStepsCompleted(scale === 'power' ? sumTss(steps) : meanTss, workout)).toBe(true);
+    });
+  });
+
+  test('is not completed by 85% of its required steps', () => {
+    checkWorkouts([...TRAINING_BANDS, 'rest'], (workout) => {
+      expect(areStepsCompleted(0.85 * sumTss(listRequiredSteps(workout)), workout)).toBe(false);
     });
   });
 

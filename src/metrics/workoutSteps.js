@@ -49,7 +49,7 @@ function sumStepMinutes(steps) {
   return sumValues(steps.map(({ durationMin }) => durationMin));
 }
 
-function sumStepTss(steps, tssRates) {
+export function sumStepTss(steps, tssRates) {
   return sumValues(steps.map(({ zone, durationMin }) => durationMin * tssRates[zone - 1]));
 }
 

@@ -4,7 +4,7 @@ import { findDailyLoad } from '../../database/dailyLoadRepository';
 import { getRecommendation } from '../../database/recommendationRepository';
 import { listThresholds } from '../../database/thresholdRepository';
 import { encodeWorkoutFile } from '../../fit/encodeWorkoutFile';
-import { isTargetReached } from '../../metrics/recommendation';
+import { areStepsCompleted, isTargetReached } from '../../metrics/recommendation';
 import { findThresholdForDate } from '../../metrics/thresholds';
 import { computeTarget, listScales } from '../../metrics/workoutScale';
 import { REST_ZONE } from '../../metrics/workoutSteps';
@@ -40,7 +40,7 @@ export async function readWorkout(connection) {
   const threshold = findThresholdForDate(await listThresholds(connection), date);
   const todayTss = (await findDailyLoad(connection, date))?.tss ?? 0;
   const isRestDay = zone === REST_ZONE;
-  const isDone = isTargetReached(todayTss, targetTss);
+  const isDone = isTargetReached(todayTss, targetTss) || areStepsCompleted(todayTss, recommendation);
   return {
     ...recommendation,
     steps: describeSteps(recommendation, threshold),

@@ -41,6 +41,16 @@ test.each([
   expect((await loadWorkout(context)).isDone).toBe(expected);
 });
 
+test('the rest workout is done after its 30 minutes, below its limit of 20 TSS', async () => {
+  const context = await createTestContext();
+  const recoveryRide = { ...buildRide(0, 100), durationSec: 1800, movingSec: 1800 };
+  await seedToday(context, {
+    samples: buildCalibratedSamples(REST_NIGHT),
+    activities: [buildRide(1), recoveryRide],
+  });
+  expect(await loadWorkout(context)).toMatchObject({ isRestDay: true, isDone: true });
+});
+
 describe('a day off', () => {
   async function createContextWithDayOff() {
     const context = await createContextAfter(REST_NIGHT);
