@@ -67,6 +67,6 @@ const createStyles = (colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceContainer,
   },
-  selectedTile: { borderColor: colors.tint, backgroundColor: applyOpacity(colors.tint, 0.12) },
+  selectedTile: { borderColor: colors.tint, backgroundColor: applyOpacity(colors.tint, 0.08) },
   checkmark: { position: 'absolute', top: 6, right: 6 },
 });

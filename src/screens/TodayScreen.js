@@ -18,7 +18,7 @@ const SKELETON_HEIGHTS = [270, 180, 130];
 export function TodayScreen({ navigation }) {
   const { showToast } = useOverlay();
   const currentDate = useCurrentDate();
-  const today = useToday();
+  const todayQuery = useToday();
   const healthStatus = useHealthStatus().data;
   const sync = useHealthSync();
   const pullToSync = usePullToSync(reportSync);
@@ -44,16 +44,16 @@ export function TodayScreen({ navigation }) {
         />
       </TabHeader>
       <ScrollContent refreshControl={<RefreshControl {...pullToSync} />}>
-        {healthStatus && today.data && (
+        {healthStatus && todayQuery.data && (
           <HealthNotices
             healthStatus={healthStatus}
-            recovery={today.data.recovery}
+            recovery={todayQuery.data.recovery}
             isSyncing={sync.isPending}
             onRetry={refreshHealthData}
             onOpenSettings={() => navigation.navigate('Health')}
           />
         )}
-        <QueryContent query={today} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={todayQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {/* The data is null between "Delete all data" and the return to onboarding. */}
           {(data) => data && <TodayCards today={data} healthStatus={healthStatus} />}
         </QueryContent>

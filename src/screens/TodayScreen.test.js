@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressButton } from '../../test/formActions';
 import { renderOnboardedApp } from '../../test/renderApp';
 import { seedToday } from '../../test/seedToday';
 import {
@@ -16,10 +17,6 @@ const READY_SAMPLES = buildCalibratedSamples(READY_NIGHT);
 
 function renderToday(seed) {
   return renderOnboardedApp((context) => seedToday(context, seed));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('without data it shows the empty state and a zero load', async () => {
@@ -125,6 +122,13 @@ test('the recovery breakdown shows the points and weight of an input', async () 
   await renderToday({ samples: buildCalibratedSamples({ hrvMs: 60, sleepMin: 240 }) });
   await pressButton(/^Recovery/);
   expect(await screen.findByText('21.4 of 42.9 points')).toBeOnTheScreen();
+});
+
+test('the recovery breakdown lists the morning values that exist', async () => {
+  await renderToday({ samples: READY_SAMPLES });
+  await pressButton(/^Recovery/);
+  expect(await screen.findByLabelText('HRV baseline: 60 ms')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Resting HR:/)).toBeNull();
 });
 
 test('the workout opens its steps with targets in watts', async () => {

@@ -34,11 +34,6 @@ export function WorkoutScreen() {
           <WorkoutOverview workout={workout} units={units} profileHeight={PROFILE_HEIGHT} />
         </Card>
         <DayOffButton workout={workout} />
-        <ListGroup title="Steps">
-          {workout.steps.map((step, stepIndex) => (
-            <StepRow key={stepIndex} step={step} units={units} sport={workout.sport} />
-          ))}
-        </ListGroup>
         <Button
           icon="share-outline"
           label="Send to watch or head unit"
@@ -47,8 +42,13 @@ export function WorkoutScreen() {
           onPress={() => share.mutate(workout)}
         />
         <AppText variant="caption" color="onSurfaceTertiary" align="center">
-          Shares these steps as a .fit workout file, for a device or app that imports workouts.
+          As a .fit file, for a device or app that imports workouts.
         </AppText>
+        <ListGroup title="Steps">
+          {workout.steps.map((step, stepIndex) => (
+            <StepRow key={stepIndex} step={step} units={units} sport={workout.sport} />
+          ))}
+        </ListGroup>
       </>
     );
   }

@@ -21,7 +21,7 @@ export function StackHeader({ title, isForm = false, onBack, children }) {
             variant="heading"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.6}
           >
             {title}
           </AppText>

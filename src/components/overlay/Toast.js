@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../../theme/layout';
 import { applyOpacity } from '../../theme/palettes';
@@ -12,21 +14,27 @@ const TONES = {
   error: { icon: 'warning', color: 'statusError', visibleMs: 6000 },
 };
 
-// Clears the buttons of StackHeader and TabHeader.
-const HEADER_HEIGHT = 60;
+// Clears the tab bar and the footer of a form.
+const BOTTOM_OFFSET = 88;
 
-/** A brief message below the header, where no keyboard covers it. It is dark in both themes, and touches pass through it. */
+/** A brief message near the bottom, above any keyboard. It is dark in both themes, and touches pass through it. */
 export function Toast(props) {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <ThemeProvider scheme="dark">
-      <ToastContent {...props} />
-    </ThemeProvider>
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[anchorStyles.anchor, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      <ThemeProvider scheme="dark">
+        <ToastContent {...props} />
+      </ThemeProvider>
+    </KeyboardStickyView>
   );
 }
 
 function ToastContent({ toast, onHide }) {
   const styles = useStyles(createStyles);
-  const { top } = useSafeAreaInsets();
+
   const { icon, color, visibleMs } = TONES[toast.tone];
   const hideToast = useEffectEvent(onHide);
 
@@ -36,12 +44,7 @@ function ToastContent({ toast, onHide }) {
   }, [toast, visibleMs]);
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeInUp}
-      exiting={FadeOut}
-      style={[styles.toast, { top: top + HEADER_HEIGHT }]}
-    >
+    <Animated.View role="status" entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
       <Icon name={icon} color={color} scalesWithText />
       <AppText variant="bodyStrong" style={styles.message}>
         {toast.message}
@@ -50,11 +53,12 @@ function ToastContent({ toast, onHide }) {
   );
 }
 
+const anchorStyles = StyleSheet.create({
+  anchor: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'none' },
+});
+
 const createStyles = (colors) => ({
   toast: {
-    position: 'absolute',
-    alignSelf: 'center',
-    marginHorizontal: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -65,7 +69,6 @@ const createStyles = (colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceContainerHigh,
     boxShadow: '0 6px 20px #00000040',
-    pointerEvents: 'none',
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 });

@@ -6,13 +6,14 @@ import { formatDate } from '../../utils/formatDates';
 import { formatNumber, formatSignedNumber, joinDetails } from '../../utils/formatNumbers';
 import { sumValues } from '../../utils/numbers';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { StatGrid } from '../StatGrid';
-import { describeCountdown, describeOutlook } from './describeRacePlan';
+import { describeCountdown, describeOutlook, OBSTACLE_TITLES } from './describeRacePlan';
 
 function listPlanStats({ days, daysLeft, raceDayLoad }) {
   const weekTss = sumValues(days.slice(0, DAYS_PER_WEEK).map(({ tss }) => tss));
@@ -55,9 +56,11 @@ export function RacePlanCard() {
         <AppText color="onSurfaceSecondary">{joinDetails(formatDate(plan.date, 'long'), taperText)}</AppText>
       </View>
       {plan.raceDayLoad && <StatGrid stats={listPlanStats(plan)} />}
-      <AppText variant="caption" color={plan.obstacle ? 'statusWarning' : 'onSurfaceSecondary'}>
-        {describeOutlook(plan)}
-      </AppText>
+      {plan.obstacle && plan.daysLeft > 0 ? (
+        <Banner title={OBSTACLE_TITLES[plan.obstacle]} message={describeOutlook(plan)} />
+      ) : (
+        <AppText color="onSurfaceSecondary">{describeOutlook(plan)}</AppText>
+      )}
       <Button label="Edit race" variant="secondary" onPress={openRaceForm} />
     </Card>
   );

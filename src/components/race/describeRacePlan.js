@@ -3,6 +3,13 @@ import { formatCount, formatSignedNumber } from '../../utils/formatNumbers';
 
 const TARGET_TEXT = `+${RACE_TSB.min} to +${RACE_TSB.max}`;
 
+export const OBSTACLE_TITLES = {
+  noHistory: 'No plan yet',
+  tooTired: 'You may start tired',
+  tooFresh: 'You may start too rested',
+  lowFitness: 'Little fitness to taper from',
+};
+
 export function describeCountdown({ daysLeft }) {
   if (daysLeft === 0) return 'Today';
   return daysLeft === 1 ? 'Tomorrow' : `In ${formatCount(daysLeft, 'day')}`;

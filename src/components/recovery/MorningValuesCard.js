@@ -3,7 +3,7 @@ import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { StatGrid } from '../StatGrid';
 
-/** The values of `recovery` that earn no points. Renders nothing when it has none. */
+/** The HRV baseline, resting HR and weight of `recovery`. Renders nothing when it has none. */
 export function MorningValuesCard({ recovery: { hrvBaseline, restingHr, weightKg }, units }) {
   const stats = [
     { label: 'HRV baseline', value: formatNumber(hrvBaseline.meanMs), unit: 'ms', glossaryKey: 'hrv' },
@@ -13,7 +13,7 @@ export function MorningValuesCard({ recovery: { hrvBaseline, restingHr, weightKg
   if (stats.length === 0) return null;
   return (
     <Card>
-      <CardHeader icon="sunny-outline" title="This morning" detail="Not scored" />
+      <CardHeader icon="sunny-outline" title="This morning" />
       <StatGrid stats={stats} />
     </Card>
   );

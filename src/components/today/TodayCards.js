@@ -37,6 +37,9 @@ export function TodayCards({ today, healthStatus }) {
           onCheckIn={openCheckIn}
         />
       )}
+      {hasRecoveryInput && !isRaceDay && (
+        <WorkoutCard workout={workout} units={units} onOpen={() => navigation.navigate('Workout')} />
+      )}
       {!load.hasActivities && (
         <EmptyState
           title="Add or import activities to see your load."
@@ -44,9 +47,6 @@ export function TodayCards({ today, healthStatus }) {
         >
           <AddActivityButtons />
         </EmptyState>
-      )}
-      {hasRecoveryInput && !isRaceDay && (
-        <WorkoutCard workout={workout} units={units} onOpen={() => navigation.navigate('Workout')} />
       )}
       <LoadCard load={load}>
         <LoadWarnings load={load} />
