@@ -47,6 +47,12 @@ describe('summary', () => {
     expect(screen.getByRole('button', { name: 'Rate your effort' })).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^TSS/)).toBeNull();
   });
+
+  test('an unrated run leads to the threshold pace that would score it', async () => {
+    await renderActivityDetail([buildRecording({ speedMps: 4 }, { sport: 'run' })]);
+    await pressButton('Or set a threshold pace');
+    expect(await screen.findByRole('heading', { name: 'Edit thresholds' })).toBeOnTheScreen();
+  });
 });
 
 describe('timeline', () => {

@@ -32,6 +32,7 @@ export function ActivityDetailContent({ detail, onEdit, onRateEffort }) {
         activity={activity}
         decouplingPercent={streamQuery.data?.decouplingPercent ?? null}
         onRateEffort={onRateEffort}
+        onSetPace={remedyHandlers.editThreshold}
       />
       {Boolean(activity.notes) && <NotesCard notes={activity.notes} />}
       <ZoneCards detail={detail} remedyHandlers={remedyHandlers} />
