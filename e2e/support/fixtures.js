@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { buildActivity, buildProfile, buildThreshold } from '../../test/builders';
 
 /** Tuesday 12 January 2027, 07:12 local time. */
-export const START_TIME = new Date(2027, 0, 12, 7, 12);
+const START_TIME = new Date(2027, 0, 12, 7, 12);
 
 function createAppDriver(page) {
   /** Runs one of the dev entry's actions; see dev/menu/createDevActions.js. */
