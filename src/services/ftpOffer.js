@@ -4,7 +4,8 @@ import { listThresholds } from '../database/thresholdRepository';
 import { detectFtp, FTP_EFFORT_SEC, FTP_WINDOW_DAY_COUNT } from '../metrics/ftpDetection';
 import { findThresholdForDate } from '../metrics/thresholds';
 import { addDaysToDate, findLatestDate, toLocalDate } from '../utils/dates';
-import { applyFtpChanges, loadThresholds } from './thresholds';
+import { runEdit } from './derived/updateDerivedData';
+import { writeFtpChanges } from './thresholds';
 
 const STATE_KEY = 'dismissedFtpOffer';
 
@@ -33,15 +34,18 @@ export function loadFtpOffer({ database, clock }) {
  * Adds the offered FTP. When a later threshold would hide it, that one is kept and the FTP also starts today.
  * The offer is dismissed too, so that it does not return if the athlete lowers the accepted value.
  */
-export async function acceptFtpOffer(context, { ftpW, effectiveFrom }) {
+export function acceptFtpOffer(context, { ftpW, effectiveFrom }) {
   const today = toLocalDate(context.clock.getNow());
-  const isHidden = findThresholdForDate(await loadThresholds(context), today).effectiveFrom > effectiveFrom;
-  const dates = isHidden ? [effectiveFrom, today] : [effectiveFrom];
-  await applyFtpChanges(
-    context,
-    dates.map((date) => ({ effectiveFrom: date, ftpW })),
-  );
-  await dismissFtpOffer(context, { ftpW });
+  return runEdit(context, async (transaction) => {
+    const isHidden =
+      findThresholdForDate(await listThresholds(transaction), today).effectiveFrom > effectiveFrom;
+    const dates = isHidden ? [effectiveFrom, today] : [effectiveFrom];
+    await writeFtpChanges(
+      transaction,
+      dates.map((date) => ({ effectiveFrom: date, ftpW })),
+    );
+    await setAppState(transaction, STATE_KEY, { ftpW, date: today });
+  });
 }
 
 export function dismissFtpOffer({ database, clock }, { ftpW }) {

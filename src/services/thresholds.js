@@ -42,16 +42,18 @@ export function saveThreshold(context, threshold) {
 }
 
 /** Sets each `{ effectiveFrom, ftpW }`, in date order, and keeps the other values in effect on that date. */
+export async function writeFtpChanges(transaction, ftpChanges) {
+  for (const { effectiveFrom, ftpW } of ftpChanges) {
+    const thresholds = await listThresholds(transaction);
+    const base = findThresholdForDate(thresholds, effectiveFrom);
+    const id = base.effectiveFrom === effectiveFrom ? base.id : await allocateId(transaction);
+    await writeThreshold(transaction, { ...base, id, effectiveFrom, ftpW });
+    await markThresholdChange(transaction, thresholds, effectiveFrom);
+  }
+}
+
 export function applyFtpChanges(context, ftpChanges) {
-  return runEdit(context, async (transaction) => {
-    for (const { effectiveFrom, ftpW } of ftpChanges) {
-      const thresholds = await listThresholds(transaction);
-      const base = findThresholdForDate(thresholds, effectiveFrom);
-      const id = base.effectiveFrom === effectiveFrom ? base.id : await allocateId(transaction);
-      await writeThreshold(transaction, { ...base, id, effectiveFrom, ftpW });
-      await markThresholdChange(transaction, thresholds, effectiveFrom);
-    }
-  });
+  return runEdit(context, (transaction) => writeFtpChanges(transaction, ftpChanges));
 }
 
 export function deleteThreshold(context, thresholdId) {
