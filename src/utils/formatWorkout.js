@@ -10,14 +10,15 @@ const STEP_NAMES = {
   optional: 'Optional easy time',
 };
 const TARGET_UNITS = { power: 'W', hr: 'bpm' };
+const TEMPO_ZONE = 3;
 const MAX_COOL_DOWN_MIN = 15;
 
-/** Formats as "Z4 intervals · 3 × 10 min" or "Z2 endurance". */
+/** Formats as "Z4 intervals · 3 × 10 min" or "Z2 endurance". From tempo up, it states the time in zone. */
 export function formatWorkoutTitle({ zone, steps }) {
   const repeats = steps.filter(({ kind }) => kind === 'work');
   return joinDetails(
     WORKOUT_NAMES[zone - 1],
-    repeats.length > 1 && `${repeats.length} × ${repeats[0].durationMin} min`,
+    zone >= TEMPO_ZONE && `${repeats.length} × ${repeats[0].durationMin} min`,
   );
 }
 

@@ -7,6 +7,10 @@ test('a title counts the repeats', () => {
   expect(formatWorkoutTitle({ zone: 4, steps: STEPS })).toBe('Z4 intervals · 2 × 8 min');
 });
 
+test('a title states the length of a single tempo block', () => {
+  expect(formatWorkoutTitle({ zone: 3, steps: [{ ...REPEAT, zone: 3 }] })).toBe('Z3 tempo · 1 × 8 min');
+});
+
 test('a repeat is named by its zone and index', () => {
   expect(formatStepName(STEPS, 2)).toBe('Threshold 2 of 2');
 });
