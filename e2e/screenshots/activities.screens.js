@@ -7,7 +7,7 @@ import {
   shareCardImage,
   swipeLeft,
 } from '../support/activitySteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 const UNRATED_WORKOUT = { sport: 'other', movingSec: 2700, startAt: new Date(2027, 0, 12, 6).toISOString() };
@@ -25,33 +25,33 @@ test('activity list', async ({ app, page }) => {
   await app.openSampleAthlete({ dayCount: 14 });
   await app.openTab('Activities');
   await page.getByRole('radio', { name: 'Other' }).tap();
-  await captureScreen(page, 'activities-no-match');
+  await captureState({ app, page }, 'activities-no-match', 'No other workouts yet');
   await app.tapButton('Show all activities');
   await app.addActivities(UNRATED_WORKOUT);
-  await captureScreen(page, 'activities');
+  await captureState({ app, page }, 'activities', 'Rate your effort');
   await app.tapButton('Rate your effort');
-  await captureScreen(page, 'activities-rating');
+  await captureState({ app, page }, 'activities-rating', 'How hard was it?');
   await app.tapButton('Cancel');
   await swipeLeft(page, app.getByLabel(/^Evening ride/).first());
-  await captureScreen(page, 'activities-delete');
+  await captureState({ app, page }, 'activities-delete', 'Delete this activity?');
   await app.tapButton('Cancel');
   await openEditForm(app, /^Evening ride/);
-  await captureScreen(page, 'activity-form-imported');
+  await captureState({ app, page }, 'activity-form-imported', 'Use power');
 });
 
 test('manual entry', async ({ app, page }) => {
   await app.openOnboarded();
   await app.openTab('Activities');
-  await captureScreen(page, 'activities-empty');
+  await captureState({ app, page }, 'activities-empty', 'No activities yet');
   await app.tapButton('Add activity');
-  await captureScreen(page, 'activities-menu');
+  await captureState({ app, page }, 'activities-menu', 'Sync from health store');
   await app.tapButton('Cancel');
   await app.addActivities({ avgHr: 140, startAt: new Date(2027, 0, 12, 6).toISOString() });
   await openManualForm(app);
-  await captureScreen(page, 'activity-form');
+  await captureState({ app, page }, 'activity-form', 'TSS needs a duration');
   await app.fillFields({ Distance: '5000', 'Average HR': '15', 'Average power': '2500' });
   await app.tapButton('Save');
-  await captureScreen(page, 'activity-form-invalid');
+  await captureState({ app, page }, 'activity-form-invalid', 'Duration is required');
   await app.fillFields({
     'Duration, hours': '1',
     Distance: '32.5',
@@ -61,7 +61,7 @@ test('manual entry', async ({ app, page }) => {
   await page.getByRole('radio', { name: '6 of 10' }).tap();
   await captureScreen(page, 'activity-form-filled');
   await app.tapButton('Save');
-  await captureScreen(page, 'activity-form-match');
+  await captureState({ app, page }, 'activity-form-match', 'Already in your activities?');
 });
 
 test('five years of activities', async ({ app, page }) => {
@@ -71,8 +71,7 @@ test('five years of activities', async ({ app, page }) => {
   await scrollToActivity(app, page, /^Morning ride, Saturday 22 January/);
   await captureScreen(page, 'activities-five-years');
   await app.openTab('Trends');
-  await app.getByText('Fitness and form').waitFor();
-  await captureScreen(page, 'trends-five-years');
+  await captureState({ app, page }, 'trends-five-years', 'Fitness and form');
 });
 
 test('saving an activity', async ({ app, page }) => {
@@ -82,9 +81,8 @@ test('saving an activity', async ({ app, page }) => {
   await app.setDatabaseState('slow');
   await app.tapButton('Save');
   await captureScreen(page, 'activity-form-saving');
-  await app.setDatabaseState('failing');
-  await app.getByText(/^Couldn’t save/).waitFor();
-  await captureScreen(page, 'activity-form-save-failed');
+  await app.setDatabaseState('full');
+  await captureState({ app, page }, 'activity-form-save-failed', /^Couldn’t save/);
 });
 
 test('share cards', async ({ app, page }) => {

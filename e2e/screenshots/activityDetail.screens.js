@@ -1,6 +1,6 @@
 import { buildLaps, buildRecording } from '../../test/buildRecording';
 import { openActivity } from '../support/activitySteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 const getPower = (second) => Math.round(205 + 45 * Math.sin(second / 170) + 18 * Math.sin(second / 11));
@@ -67,5 +67,5 @@ test('activity detail: all laps, then replaced by a richer recording', async ({ 
   await captureScreen(page, 'detail-laps');
   await app.tapButton('Back');
   await app.addActivities(buildRecording({ powerW: getPower }, { externalKey: 'head-unit' }));
-  await captureScreen(page, 'detail-deleted');
+  await captureState({ app, page }, 'detail-deleted', 'This activity is no longer here');
 });

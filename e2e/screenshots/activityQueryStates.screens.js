@@ -1,7 +1,7 @@
 // The loading and the failed state of each screen that shows activities.
 import { buildRecording } from '../../test/buildRecording';
 import { openActivity, openEditForm } from '../support/activitySteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 async function openShareCard(app) {
@@ -27,7 +27,6 @@ for (const [name, { queryName, openScreen }] of Object.entries(SCENES)) {
     await expect(app.getByLabel('Loading')).toBeVisible();
     await captureScreen(page, `${name}-loading`);
     await app.setDatabaseState('failing');
-    await expect(app.getByText('Try again')).toBeVisible();
-    await captureScreen(page, `${name}-failed`);
+    await captureState({ app, page }, `${name}-failed`, 'Couldn’t load this');
   });
 }

@@ -1,6 +1,6 @@
 import { buildRecording } from '../../test/buildRecording';
 import { openActivity } from '../support/activitySteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 /** Returns a power column that falls from `peakW` towards `steadyW`. */
@@ -19,9 +19,9 @@ test('new bests and the best efforts in Trends', async ({ app, page }) => {
     buildRecording({ powerW: createFadingPower(820, 262) }),
   );
   await openActivity(app);
-  await captureScreen(page, 'detail-new-bests');
+  await captureState({ app, page }, 'detail-new-bests', 'New 90-day best');
   await app.tapButton('Back');
   await app.openTab('Trends');
   await page.getByRole('radio', { name: 'W/kg' }).tap();
-  await captureScreen(page, 'trends-best-efforts');
+  await captureState({ app, page }, 'trends-best-efforts', 'Best run times');
 });

@@ -1,7 +1,7 @@
 import { buildHistory, buildStravaExport, GPX_TEXT } from '../../test/archive/buildExports';
 import { buildZipFile } from '../../test/archive/buildZipFile';
 import { buildRideFile, buildTriathlonFile, corruptBytes } from '../../test/archive/importFixtures';
-import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { importFiles } from '../support/pickFiles';
 
@@ -31,23 +31,18 @@ function holdImportAtFile(page, fileNumber) {
   }, fileNumber);
 }
 
-async function captureWhenVisible(page, app, text, name) {
-  await expect(app.getByText(text)).toBeVisible({ timeout: 60_000 });
-  await captureScreen(page, name);
-}
-
 test.beforeEach(({ app }) => app.openOnboarded());
 
 test('an import that runs and is stopped', async ({ app, page }) => {
   await holdImportAtFile(page, 5);
   await importFiles(page, app, MIXED_FILES);
-  await captureWhenVisible(page, app, 'Importing 6 of 8', 'import-running');
+  await captureState({ app, page }, 'import-running', 'Importing 6 of 8');
   await app.tapButton('Back');
-  await captureWhenVisible(page, app, 'Stop importing?', 'import-leave');
+  await captureState({ app, page }, 'import-leave', 'Stop importing?');
   await app.tapButton('Keep importing');
   await app.tapButton('Stop');
   await page.evaluate(() => globalThis.resumeImport());
-  await captureWhenVisible(page, app, 'Import stopped', 'import-stopped');
+  await captureState({ app, page }, 'import-stopped', 'Import stopped');
 });
 
 test('an import that is interrupted and repeated', async ({ app, page }) => {
@@ -55,10 +50,10 @@ test('an import that is interrupted and repeated', async ({ app, page }) => {
   await importFiles(page, app, MIXED_FILES);
   await expect(app.getByText('Importing 2 of 8')).toBeVisible();
   await app.open();
-  await captureWhenVisible(page, app, 'Your import was interrupted', 'import-interrupted');
+  await captureState({ app, page }, 'import-interrupted', 'Your import was interrupted');
   await app.tapButton('Not now');
   await importFiles(page, app, MIXED_FILES);
-  await captureWhenVisible(page, app, 'Import finished', 'import-results');
+  await captureState({ app, page }, 'import-results', 'Import finished');
 });
 
 test('an export with recorded FTP values', async ({ app, page }) => {
@@ -71,14 +66,15 @@ test('an export with recorded FTP values', async ({ app, page }) => {
     getFtp,
   });
   await importFiles(page, app, { 'export.zip': buildStravaExport(history) });
-  await captureWhenVisible(page, app, 'FTP in your files', 'import-export');
+  await app.getByText('Import finished').waitFor({ timeout: 60_000 });
+  await captureState({ app, page }, 'import-export', 'FTP in your files');
   await app.tapButton('Review FTP history');
-  await captureWhenVisible(page, app, 'Add to your FTP history?', 'import-ftp');
+  await captureState({ app, page }, 'import-ftp', 'Add to your FTP history?');
 });
 
 test('an archive without activities', async ({ app, page }) => {
   await importFiles(page, app, { 'documents.zip': buildZipFile([{ path: 'notes.txt', bytes: 'Notes' }]) });
-  await captureWhenVisible(page, app, 'Nothing new imported', 'import-nothing');
+  await captureState({ app, page }, 'import-nothing', 'Nothing new imported');
 });
 
 test('an import that cannot be saved', async ({ app, page }) => {
@@ -87,5 +83,5 @@ test('an import that cannot be saved', async ({ app, page }) => {
     crypto.subtle.digest = () => Promise.reject(new Error('Injected failure'));
   });
   await importFiles(page, app, MIXED_FILES);
-  await captureWhenVisible(page, app, 'Couldn’t save to this phone', 'import-storage-failed');
+  await captureState({ app, page }, 'import-storage-failed', 'Couldn’t save to this phone');
 });

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { getChart, planRace, selectOption } from '../support/trends';
 
@@ -21,7 +21,7 @@ test('trends of the sample athlete', async ({ app, page }) => {
   await selectOption(page, 'Score');
   await planRace(app, 'Winter Duathlon', '2027-02-14');
   await getChart(page, 'Fitness and form').tap({ position: { x: 240, y: 60 } });
-  await captureScreen(page, 'trends-race');
+  await captureState({ app, page }, 'trends-race', 'Edit race');
 });
 
 test('trends with little data', async ({ app, page }) => {
@@ -30,9 +30,9 @@ test('trends with little data', async ({ app, page }) => {
   await captureScreen(page, 'trends-empty');
 
   await app.addActivities({ startAt: new Date(2014, 7, 14, 10).toISOString(), avgPowerW: 250 });
-  await captureScreen(page, 'trends-older');
+  await captureState({ app, page }, 'trends-older', 'Show that period');
   await app.tapButton('Show that period');
-  await captureScreen(page, 'trends-one-activity');
+  await captureState({ app, page }, 'trends-one-activity', 'Show today');
 });
 
 test('trends after a break', async ({ app, page }) => {
@@ -40,5 +40,5 @@ test('trends after a break', async ({ app, page }) => {
   await app.runAction('setNow', new Date(2027, 2, 1, 8).toISOString());
   await openTrends(app, 'Fitness and form');
   await selectOption(page, '6 weeks');
-  await captureScreen(page, 'trends-break');
+  await captureState({ app, page }, 'trends-break', /^No activities in the last 6/);
 });

@@ -10,7 +10,7 @@ export function ActivityFormScreen({ route }) {
   return (
     <Screen>
       <StackHeader isForm title={activityId ? 'Edit activity' : 'New activity'} />
-      <FormQueryContent query={query} skeletonHeights={[64, 300, 140]}>
+      <FormQueryContent query={query} skeletonHeights={[76, 300, 140]}>
         {(formData) => <ActivityForm formData={formData} />}
       </FormQueryContent>
     </Screen>

@@ -21,8 +21,18 @@ function describeSample(channels, index) {
   return `${formatDuration(index)}: ${readings.join(', ')}`;
 }
 
+/** Returns the first index from the middle of `values` that is not in a gap, else the middle. */
+function findDefaultIndex(values) {
+  const middleIndex = Math.floor(values.length / 2);
+  return Math.max(
+    middleIndex,
+    values.findIndex((value, index) => index >= middleIndex && value !== null),
+  );
+}
+
 function StreamChart({ channels }) {
-  const [{ sampleCount }] = channels;
+  const [{ values }] = channels;
+  const sampleCount = values.length;
   const panels = useMemo(() => channels.map(({ panel }) => panel), [channels]);
   const xAxis = useMemo(
     () => createDurationAxis(Array.from({ length: sampleCount }, (_, index) => index)),
@@ -34,7 +44,7 @@ function StreamChart({ channels }) {
       label={`Timeline of ${channelNames} over ${formatHoursAndMinutes(sampleCount)}`}
       xAxis={xAxis}
       panels={panels}
-      defaultIndex={Math.floor(sampleCount / 2)}
+      defaultIndex={findDefaultIndex(values)}
       renderReadout={(index) => <StreamReadout channels={channels} index={index} />}
       describePoint={(index) => describeSample(channels, index)}
     />

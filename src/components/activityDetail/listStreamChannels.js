@@ -1,4 +1,4 @@
-// A "channel" is one charted column of a stream: `{ name, unit, color, sampleCount, isSmoothed, panel }` and
+// A "channel" is one charted column of a stream: `{ name, unit, color, values, isSmoothed, panel }` and
 // `measureSample(index)`, which returns the recorded value as a measure.
 import { SEC_PER_HOUR, SEC_PER_MIN } from '../../constants/time';
 import { computePlottedPaces, excludeStop } from '../../metrics/pace';
@@ -23,7 +23,7 @@ const HR_STEPS_BPM = [10, 20, 30, 40, 50, 100];
 const SPEED_STEPS = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 100];
 const PACE_STEPS_SEC = [10, 15, 30, 60, 120, 180, 240, 300, 600, 1200, 3600];
 // Coarse steps keep the altitude noise of a flat route from looking like hills.
-const ELEVATION_STEPS = [10, 20, 50, 100, 200, 300, 500, 1000, 2000, 5000, 10_000, 20_000];
+const ELEVATION_STEPS = [25, 50, 100, 200, 300, 500, 1000, 2000, 5000, 10_000, 20_000];
 
 function convertColumn(column, { size }) {
   return size === 1 ? column : column.map((value) => (value === null ? null : value / size));
@@ -57,7 +57,7 @@ function buildPaceColumn({ speedMps }, sport, units) {
     color: 'ctl',
     values: computePlottedPaces(speedMps, sport, getUnit('pace', units, sport).size),
     isNoisy: true,
-    yAxis: { isInverted: true, tickSteps: PACE_STEPS_SEC, formatTick: formatDuration },
+    yAxis: { isInverted: true, fitsValues: true, tickSteps: PACE_STEPS_SEC, formatTick: formatDuration },
     measureSample: (index) => measurePaceOrSpeed(excludeStop(speedMps[index], sport), units, sport),
   };
 }
@@ -121,7 +121,7 @@ export function listStreamChannels(stream, sport, units) {
       name,
       unit,
       color,
-      sampleCount: values.length,
+      values,
       isSmoothed: shouldSmooth(column),
       measureSample,
       panel,

@@ -16,7 +16,7 @@ import { computeChartHeight, computeChartLayout } from './layout';
  * A panel is `{ height, series }`, and optionally:
  * - `title`, a `{ text, color }` above the panel;
  * - `formatTick(value)` and `isInverted` (low values on top);
- * - `includedValues`, which the y-axis must span;
+ * - `includedValues`, which the y-axis must span, and `fitsValues`, which ends it at the values, not at a tick;
  * - `tickSteps`, the ascending round intervals to choose from, or fixed `ticks`;
  * - `bands`, each `{ from, to, color, label, labelEdge }`. A missing bound is the edge of the panel.
  *

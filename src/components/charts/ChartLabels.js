@@ -6,6 +6,8 @@ import { AppText } from '../AppText';
 import { TITLE_HEIGHT, Y_AXIS_WIDTH } from './layout';
 
 const LABEL_HEIGHT = TEXT_STYLES.axis.lineHeight;
+// A label's width is an estimate, which wide letters exceed at large text sizes.
+const X_LABEL_PADDING = 6;
 
 function Label({ text, color = 'onSurfaceTertiary', align, ...frame }) {
   return (
@@ -47,7 +49,14 @@ export function ChartLabels({ layout }) {
         </Fragment>
       ))}
       {xLabels.map(({ label, left, width }) => (
-        <Label key={left} text={label} align="center" left={left} top={plotHeight} width={width} />
+        <Label
+          key={left}
+          text={label}
+          align="center"
+          left={left - X_LABEL_PADDING}
+          top={plotHeight}
+          width={width + 2 * X_LABEL_PADDING}
+        />
       ))}
     </View>
   );

@@ -6,12 +6,15 @@ import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useColor } from '../../theme/ThemeContext';
 
 const STROKE_WIDTH = 2;
+// A change that rounds to zero must look flat.
+const MIN_VALUE_SPAN = 1;
 
 function buildPath(values, width, height) {
   const presentValues = values.filter((value) => value !== null);
-  const extent = [Math.min(...presentValues), Math.max(...presentValues)];
+  const [minimum, maximum] = [Math.min(...presentValues), Math.max(...presentValues)];
+  const padding = Math.max(0, MIN_VALUE_SPAN - (maximum - minimum)) / 2;
   const xScale = scaleLinear([0, values.length - 1], [STROKE_WIDTH, width - STROKE_WIDTH]);
-  const yScale = scaleLinear(extent, [height - STROKE_WIDTH, STROKE_WIDTH]);
+  const yScale = scaleLinear([minimum - padding, maximum + padding], [height - STROKE_WIDTH, STROKE_WIDTH]);
   return line((_, index) => xScale(index), yScale).defined((value) => value !== null)(values);
 }
 

@@ -40,13 +40,15 @@ function listDrawnValues({ values, lowerValues, indexes }) {
 }
 
 /** Returns the `domain` and the tick values of a panel that draws `values`. */
-function computeYAxis({ height, ticks, tickSteps, includedValues = [] }, values) {
+function computeYAxis({ height, ticks, tickSteps, includedValues = [], fitsValues }, values) {
   const presentValues = [...values, ...includedValues].filter((value) => value !== null);
   if (presentValues.length === 0) return { domain: [0, 1], tickValues: [] };
   const extent = [Math.min(...presentValues), Math.max(...presentValues)];
   if (ticks) return { domain: extent, tickValues: ticks };
   const maxIntervalCount = Math.max(2, Math.floor(height / MIN_TICK_SPACING));
   const tickValues = listRoundTicks(...extent, maxIntervalCount, tickSteps);
+  const innerTickValues = tickValues.filter((value) => value >= extent[0] && value <= extent[1]);
+  if (fitsValues && innerTickValues.length >= 2) return { domain: extent, tickValues: innerTickValues };
   return { domain: [tickValues[0], tickValues.at(-1)], tickValues };
 }
 

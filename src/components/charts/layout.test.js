@@ -23,6 +23,10 @@ test('round ticks enclose the values', () => {
   expect(listTickLabels({ series: [{ values: [43, 91] }] })).toEqual(['40', '60', '80', '100']);
 });
 
+test('an axis that fits its values keeps the ticks between them', () => {
+  expect(listTickLabels({ series: [{ values: [43, 91] }], fitsValues: true })).toEqual(['60', '80']);
+});
+
 test('a constant series lies between two ticks', () => {
   expect(listTickLabels({ series: [{ values: [50, 50] }] })).toEqual(['49', '50', '51']);
 });

@@ -1,5 +1,5 @@
 const DECIMAL_STEPS = [1, 10, 100, 1000, 10_000].flatMap((power) => [power, 2 * power, 5 * power]);
-// An upper estimate for the axis text style at its largest font scale.
+// The mean for the axis text style at its largest font scale.
 const CHARACTER_WIDTH = 7;
 const MIN_LABEL_GAP = 6;
 

@@ -28,7 +28,7 @@ export function RecordedFtpOffer({ results }) {
     <Card>
       <CardHeader icon="flash" title="FTP in your files" />
       <AppText color="onSurfaceSecondary">
-        {`Your rides record ${formatCount(recordedCount, 'FTP value')} that your history doesn’t have. Adding them scores each ride against your FTP at the time.`}
+        {`Your rides record ${formatCount(recordedCount, 'FTP value')} that your history doesn’t have. With a full history, each ride is scored against your FTP at the time.`}
       </AppText>
       <Button
         label="Review FTP history"

@@ -1,7 +1,13 @@
 import { SPORTS } from '../../constants/sports';
 import { SEC_PER_MIN } from '../../constants/time';
 import { formatRecentDate, formatTime } from '../../utils/formatDates';
-import { formatDuration, formatHoursAndMinutes, formatNumber, joinDetails } from '../../utils/formatNumbers';
+import {
+  formatDuration,
+  formatHoursAndMinutes,
+  formatMeasure,
+  formatNumber,
+  joinDetails,
+} from '../../utils/formatNumbers';
 import { sumValues } from '../../utils/numbers';
 
 const DUPLICATE_NOTES = {
@@ -28,7 +34,7 @@ function describeSavedActivities(activities, dateText) {
     sportNames[0].toUpperCase() + sportNames.slice(1),
     dateText,
     activities.length === 1 && formatDuration(activities[0].movingSec),
-    tss > 0 && `${formatNumber(tss)} TSS`,
+    tss > 0 && formatMeasure({ value: formatNumber(tss), unit: 'TSS' }),
   );
 }
 
