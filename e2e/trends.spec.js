@@ -39,6 +39,12 @@ test('a tap on the fitness chart shows that day’s values', async ({ app, page 
   await expect(app.getByLabel('Fatigue ATL: 14.3')).toBeVisible();
 });
 
+test('a slow tap also moves the cursor', async ({ app, page }) => {
+  await openTrends(app, buildRide(RANGE_START_OFFSET));
+  await getChart(page, 'Fitness and form').click({ position: { x: 2, y: 60 }, delay: 900 });
+  await expect(app.getByText('Wed 14 Oct 2026 · end of day')).toBeVisible();
+});
+
 test('a horizontal drag moves the cursor', async ({ app, page }) => {
   await openTrends(app, buildRide(RANGE_START_OFFSET));
   await dragFinger(page, getChart(page, 'Fitness and form'), [-160, 0]);

@@ -13,7 +13,7 @@ import { useTrends } from '../hooks/useTrends';
 import { GUTTER, SPACING } from '../theme/layout';
 
 const RANGE_OPTIONS = Object.entries(TREND_RANGES).map(([value, { label }]) => ({ value, label }));
-const SKELETON_HEIGHTS = [400, 64, 250];
+const SKELETON_HEIGHTS = [410, 74, 250];
 
 export function TrendsScreen() {
   const [rangeName, setRangeName] = useFlag('trendsRange');

@@ -7,6 +7,8 @@ import { ChartCursor } from './ChartCursor';
 
 const DRAG_START_DISTANCE = 6;
 const SCROLL_START_DISTANCE = 10;
+// The default of 500 ms would ignore a finger that rests on a point before it lifts.
+const MAX_TAP_DURATION_MS = 10_000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A screen reader steps through every point of a short series, and through a long one in 60 steps.
 const MAX_SINGLE_STEP_POINT_COUNT = 600;
@@ -21,7 +23,11 @@ function createCursorGesture(onSelect) {
     .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
     .onStart(selectEventX)
     .onUpdate(selectEventX);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(selectEventX);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(SCROLL_START_DISTANCE)
+    .onStart(selectEventX);
   return Gesture.Race(drag, tap);
 }
 
@@ -73,7 +79,7 @@ export function ChartInspector({
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={stepCursor}
           onLayout={onLayout}
-          style={{ height }}
+          style={{ height, pointerEvents: layout ? 'auto' : 'none' }}
         >
           {children}
           {layout && index !== null && (
