@@ -55,6 +55,6 @@ export function LapRow({ lap, columns }) {
 const createStyles = (colors) => ({
   header: { flexDirection: 'row', paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', paddingVertical: 5, borderTopWidth: 1, borderColor: colors.outline },
-  number: { width: 26 },
+  number: { width: SPACING.xxl },
   cell: { flex: 1 },
 });
