@@ -13,7 +13,14 @@ const RECENT_DAY_COUNT = 42;
 const START_FTP_W = 255;
 const END_FTP_W = 275;
 const ONBOARDING_ANSWERS = {
-  profile: { sports: ['ride', 'run', 'swim'], weightKg: 72, restingHr: 48, maxHr: 188, units: 'metric' },
+  profile: {
+    sports: ['ride', 'run', 'swim'],
+    weightKg: 72,
+    restingHr: 48,
+    maxHr: 188,
+    units: 'metric',
+    startingWeeklyHours: 8,
+  },
   threshold: { ftpW: START_FTP_W, thresholdHr: SAMPLE_THRESHOLD_HR, runThresholdPaceSecPerKm: 260 },
 };
 
