@@ -70,6 +70,12 @@ test('today with notices', async ({ app, page }) => {
   await captureState({ app, page }, 'today-high-fatigue', 'High fatigue');
 });
 
+test('today after a break', async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.addActivities(buildRide(40));
+  await captureState({ app, page }, 'today-after-break', /^No activities since/);
+});
+
 test('today after training', async ({ app, page }) => {
   await app.openOnboarded();
   await app.addActivities(...STEADY_RIDES, buildRide(0, 210));

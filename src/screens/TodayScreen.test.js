@@ -58,6 +58,11 @@ test('an activity that reaches the target shows the day as done, with the load a
   expect(screen.getByText('After today’s training')).toBeOnTheScreen();
 });
 
+test('a break of more than 14 days names the date of the last activity', async () => {
+  await renderToday({ activities: [buildRide(15)] });
+  expect(await screen.findByText('No activities since 28 Dec 2026')).toBeOnTheScreen();
+});
+
 test('unrated activities are counted', async () => {
   await renderToday({ activities: [buildRide(2, null), buildRide(1, null)] });
   expect(await screen.findByText('2 unrated activities')).toBeOnTheScreen();

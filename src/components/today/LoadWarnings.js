@@ -1,4 +1,5 @@
 import { CTL_DAY_COUNT } from '../../metrics/dailyLoad';
+import { formatDate } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
 import { Banner } from '../Banner';
 
@@ -21,6 +22,13 @@ export function LoadWarnings({ load }) {
       )}
       {load.warnings.includes('overtraining') && (
         <Banner title="Risk of overtraining" message={describeOvertraining(load)} />
+      )}
+      {load.breakStartDate && (
+        <Banner
+          tone="info"
+          title={`No activities since ${formatDate(load.breakStartDate, 'dayMonthYear')}`}
+          message="Your load has faded since then. Add recent training to bring it up to date."
+        />
       )}
     </>
   );

@@ -1,5 +1,9 @@
 import { DAYS_PER_WEEK } from '../../constants/time';
-import { findFirstActivityDate, listActivities } from '../../database/activityRepository';
+import {
+  findFirstActivityDate,
+  findLastActivityDate,
+  listActivities,
+} from '../../database/activityRepository';
 import { listDailyLoads } from '../../database/dailyLoadRepository';
 import { getProfile } from '../../database/profileRepository';
 import { listWellnessDays } from '../../database/wellnessRepository';
@@ -10,6 +14,14 @@ import { isUnrated } from '../../metrics/tss';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import { readRacePlan } from '../race/readRacePlan';
 import { readWorkout } from './workout';
+
+const BREAK_DAY_COUNT = 14;
+
+/** Returns the date of the last activity when it is more than BREAK_DAY_COUNT days before `date`, else null. */
+async function findBreakStartDate(connection, date) {
+  const lastDate = await findLastActivityDate(connection);
+  return lastDate !== null && countDaysBetween(lastDate, date) > BREAK_DAY_COUNT ? lastDate : null;
+}
 
 async function readLoad(connection, date, hasActivityToday) {
   const { startingWeeklyHours } = await getProfile(connection);
@@ -23,6 +35,7 @@ async function readLoad(connection, date, hasActivityToday) {
     }),
     hasActivities: dailyLoads.length > 0,
     historyDayCount: dailyLoads.length > 0 ? countDaysBetween(firstDate, date) : 0,
+    breakStartDate: await findBreakStartDate(connection, date),
   };
 }
 
