@@ -6,7 +6,8 @@ import { EmptyState } from '../EmptyState';
 import { RaceCountdownCard } from '../race/RaceCountdownCard';
 import { FtpOfferCard } from './FtpOfferCard';
 import { LoadCard } from './LoadCard';
-import { LoadWarnings } from './LoadWarnings';
+import { LoadNotices } from './LoadNotices';
+import { OvertrainingWarning } from './OvertrainingWarning';
 import { RaceDayCard } from './RaceDayCard';
 import { RecoveryCard } from './RecoveryCard';
 import { UnratedNotice } from './UnratedNotice';
@@ -19,11 +20,13 @@ export function TodayCards({ today, healthStatus }) {
   const units = useUnits();
   const hasRecoveryInput = recovery.score !== null || recovery.hrvMs !== null;
   const isRaceDay = raceName !== null;
-  // The band's advice would contradict a race, a load warning or a finished workout.
-  const showsAdvice = !isRaceDay && !isTaper && load.warnings.length === 0 && !workout.isDone;
+  // The band's advice would contradict a race, a load notice or a finished workout.
+  const hasLoadNotice = load.warnings.length > 0 || load.breakStartDate !== null;
+  const showsAdvice = !isRaceDay && !isTaper && !hasLoadNotice && !workout.isDone;
   const openCheckIn = () => navigation.navigate('CheckIn');
   return (
     <>
+      <LoadNotices load={load} />
       {isRaceDay && (
         <RaceDayCard raceName={raceName} workout={workout} onOpen={() => navigation.navigate('Race')} />
       )}
@@ -49,7 +52,7 @@ export function TodayCards({ today, healthStatus }) {
         </EmptyState>
       )}
       <LoadCard load={load}>
-        <LoadWarnings load={load} />
+        <OvertrainingWarning load={load} />
         <UnratedNotice activities={unratedActivities} />
       </LoadCard>
       {!isRaceDay && <RaceCountdownCard />}
