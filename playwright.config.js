@@ -9,6 +9,8 @@ module.exports = defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: true,
+  // Simulated touches depend on timing. The report lists a test that needed the retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
